@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { AwsClient } from 'aws4fetch';
+import type { FastifyBaseLogger } from 'fastify';
+import type { z } from 'zod';
+import { ApiError } from '@/api/contract/errors';
+import type { s3Environment } from './environment';
+
+/** Keys are ours, like `photos/<id>.jpg`, never a user's text. A store that is down refuses with a 503. */
+export interface FileStore {
+  put(key: string, bytes: Uint8Array): Promise<void>;
+  /** Null when there is no such file. */
+  get(key: string): Promise<Buffer | null>;
+  remove(key: string): Promise<void>;
+}
+
+export function folderStore(folder: string): FileStore {
+  return {
+    async put(key, bytes) {
+      const file = path.join(folder, key);
+      const unfinished = `${file}.${randomUUID()}.part`;
+      await mkdir(path.dirname(file), { recursive: true });
+      await writeFile(unfinished, bytes, { flush: true });
+      await rename(unfinished, file);
+    },
+    get: (key) =>
+      readFile(path.join(folder, key)).catch((error: NodeJS.ErrnoException) => {
+        if (error.code === 'ENOENT') return null;
+        throw error;
+      }),
+    remove: (key) => rm(path.join(folder, key), { force: true }),
+  };
+}
+
+const S3_TIMEOUT_MS = 7000;
+
+export function s3Store(
+  config: NonNullable<z.output<typeof s3Environment>>,
+  log: FastifyBaseLogger,
+): FileStore {
+  const client = new AwsClient({
+    service: 's3',
+    region: config.S3_REGION,
+    accessKeyId: config.S3_ACCESS_KEY_ID,
+    secretAccessKey: config.S3_SECRET_ACCESS_KEY,
+    retries: 2,
+  });
+
+  async function request(method: string, key: string, body?: Uint8Array): Promise<Buffer | null> {
+    try {
+      const signal = AbortSignal.timeout(S3_TIMEOUT_MS);
+      const response = await client.fetch(`${config.S3_BUCKET_URL}/${key}`, {
+        method,
+        body: body as BodyInit,
+        signal,
+      });
+      const reply = Buffer.from(await response.arrayBuffer());
+      if (response.ok) return reply;
+      // A missing bucket is a 404 too, and must not pass for a missing file.
+      if (response.status === 404 && reply.includes('NoSuchKey')) return null;
+      throw new Error(`The file store answered ${response.status}`);
+    } catch (err) {
+      log.error({ err }, 'file store failed');
+      throw new ApiError('unavailable', 'Хранилище файлов временно недоступно. Повторите через минуту');
+    }
+  }
+
+  return {
+    put: async (key, bytes) => void (await request('PUT', key, bytes)),
+    get: (key) => request('GET', key),
+    remove: async (key) => void (await request('DELETE', key)),
+  };
+}

@@ -1,0 +1,69 @@
+import { desc, eq, sql } from 'drizzle-orm';
+import { DONE } from '@/api/contract/common';
+import { fileRoutes } from '@/api/contract/files';
+import { settingsRoutes } from '@/api/contract/settings';
+import { shopRoutes } from '@/api/contract/shop';
+import { openPhoto, toStoredJpeg } from './photo-decoding';
+import type { Platform } from './platform';
+import { managerChanges } from './tables';
+import { accountErased } from './topics';
+
+const UPLOADS_PER_USER = { name: 'uploads', max: 120, perMinutes: 60 };
+
+function servePhotos({ http, photos, limits, jobs }: Platform): void {
+  http.handle(fileRoutes.uploadPhoto, async ({ file, user }) => {
+    await limits.take(UPLOADS_PER_USER, user.id);
+    const id = await photos.store(await toStoredJpeg(await openPhoto(file.bytes)), user.id);
+    return { id, url: photos.link(id) };
+  });
+
+  http.handle(fileRoutes.getPhoto, async ({ params: { id }, query }) => {
+    const { isPublic } = await photos.requireVisible(id, query.token);
+    return {
+      bytes: await photos.read(id),
+      contentType: 'image/jpeg',
+      filename: `${id}.jpg`,
+      cacheControl: isPublic ? 'public, max-age=31536000, immutable' : undefined,
+    };
+  });
+
+  jobs.subscribe(accountErased, 'photos', ({ userId }) => photos.removeAllOf(userId));
+}
+
+function serveSettings({ http, db, settings: { seller, tradeTerms, calendar } }: Platform): void {
+  http.handle(settingsRoutes.getSettings, async () => ({
+    seller: await seller.get(),
+    tradeTerms: await tradeTerms.get(),
+    calendar: await calendar.get(),
+  }));
+  http.handle(settingsRoutes.saveSeller, ({ body, user }) => seller.save(body, user));
+  http.handle(settingsRoutes.saveTradeTerms, ({ body, user }) => tradeTerms.save(body, user));
+  http.handle(settingsRoutes.saveCalendar, ({ body, user }) => calendar.save(body, user));
+
+  http.handle(settingsRoutes.listChanges, async ({ query: { subject, limit } }) => {
+    const changes = await db
+      .select()
+      .from(managerChanges)
+      .where(subject ? eq(managerChanges.subject, subject) : undefined)
+      .orderBy(desc(managerChanges.id))
+      .limit(limit);
+    return { items: changes.map((change) => ({ ...change, at: change.at.toISOString() })) };
+  });
+}
+
+export function servePlatformRoutes(platform: Platform): void {
+  const { http, db, config, demo, settings, jobs, limits } = platform;
+
+  http.handle(shopRoutes.health, async () => {
+    await db.execute(sql`select 1`);
+    return DONE;
+  });
+  http.handle(shopRoutes.getShop, async () => ({
+    demo,
+    sellerName: (await settings.seller.get()).name,
+    crashReportDsn: config.CRASH_REPORT_DSN ?? null,
+  }));
+  servePhotos(platform);
+  serveSettings(platform);
+  jobs.schedule('forget-rate-windows', '17 * * * *', limits.forgetEnded);
+}

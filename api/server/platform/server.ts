@@ -1,0 +1,64 @@
+import cookie from '@fastify/cookie';
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify, {
+  LogController,
+  type FastifyError,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { MAX_UPLOAD_BYTES } from '@/api/contract/common';
+import { ApiError, ERROR_STATUS } from '@/api/contract/errors';
+import { API_PREFIX } from '@/api/contract/route';
+import type { platformEnvironment } from './environment';
+import { describeForLog, toRefusal } from './errors';
+
+const MAX_JSON_BYTES = 1024 * 1024;
+const MAX_SOCKET_MESSAGE_BYTES = 64 * 1024;
+// Long enough for a 20 MB photo on a weak mobile link.
+const REQUEST_TIMEOUT_MS = 180_000;
+
+function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message, fields, details } =
+    toRefusal(error) ?? new ApiError('internal', 'Что-то сломалось на сервере. Повторите через минуту');
+  const status = ERROR_STATUS[code];
+  // The route's pattern, never its address: queries hold tax IDs and tokens.
+  if (status >= 500) request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  void reply.status(status).send({ code, message, fields, details });
+}
+
+export async function createServer(config: z.output<typeof platformEnvironment>): Promise<FastifyInstance> {
+  const server = Fastify({
+    logger: { level: config.LOG_LEVEL, serializers: { err: describeForLog }, stream: process.stderr },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.TRUSTED_PROXIES ?? false,
+    bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: replyWithError,
+  });
+  server.setValidatorCompiler(validatorCompiler);
+  server.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+  server.setErrorHandler(replyWithError);
+
+  await server.register(cookie);
+  await server.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } });
+  await server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Jaw shop API', version: '1' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  server.get(`${API_PREFIX}/openapi.json`, { schema: { hide: true } }, () => server.swagger());
+  return server;
+}
