@@ -1,0 +1,48 @@
+#!/usr/bin/env node
+import type { Command } from './commands/command';
+import { OperatorError } from './platform/environment';
+
+const COMMANDS: Record<string, () => Promise<{ run: Command }>> = {
+  demo: () => import('./commands/demo'),
+  serve: () => import('./commands/serve'),
+  manager: () => import('./commands/manager'),
+  import: () => import('./commands/import'),
+  plate: () => import('./commands/plate'),
+  check: () => import('./commands/check'),
+};
+
+const HELP = `Usage: jaw-shop COMMAND
+
+  demo [--lan]              Run the demo shop: embedded database, demo catalog, local mailbox and
+                            carriers. --lan opens it to phones on this network. Honours PORT and DATA_DIR.
+  serve                     Run the real shop. Settings come from the environment: see .env.example.
+  manager EMAIL [--revoke]  Give an address the manager's role, or take it away.
+  import FILE [--dry-run]   Apply a price list (XLSX, XLS or CSV), or only print what it holds.
+  plate PHOTO...            Read chuck markings, and print one JSON line for each photo.
+  check                     Try the carriers' credentials with read-only calls.
+
+manager, import and check work on the real shop, or with --demo on the demo's data.`;
+
+function isOperatorsMistake(error: unknown): error is Error {
+  const { code } = error as NodeJS.ErrnoException;
+  return (
+    error instanceof OperatorError || /^(ERR_PARSE_ARGS|EADDRINUSE|ECONNREFUSED|ENOENT)/.test(code ?? '')
+  );
+}
+
+const [name = '--help', ...args] = process.argv.slice(2);
+const load = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
+
+if ([name, ...args].some((word) => word === '--help' || word === '-h')) {
+  console.log(HELP);
+} else if (!load) {
+  console.error(`Unknown command: ${name}\n\n${HELP}`);
+  process.exitCode = 2;
+} else {
+  try {
+    await (await load()).run(args);
+  } catch (error) {
+    console.error(isOperatorsMistake(error) ? error.message : error);
+    process.exit(1);
+  }
+}
