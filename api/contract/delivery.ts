@@ -188,7 +188,9 @@ export const deliveryRoutes = {
     path: '/delivery/streets',
     summary: 'Streets and houses of a place',
     body: z.object({ place, q: typed }),
-    response: listOf(z.object({ line: z.string(), postalCode: z.string().nullable(), hasHouse: z.boolean() })),
+    response: listOf(
+      z.object({ line: z.string(), postalCode: z.string().nullable(), hasHouse: z.boolean() }),
+    ),
   }),
   quoteDelivery: route({
     method: 'POST',
