@@ -17,9 +17,20 @@ export const METHOD_TITLES: Record<DeliveryMethod, string> = {
   pickup: 'Самовывоз',
 };
 
+const POINT_TITLES: Record<CarrierMethod, string> = {
+  courier_network: 'до пункта выдачи',
+  freight: 'до терминала',
+  post: 'до отделения',
+};
+
 /** To the recipient's door, or to the carrier's pickup point, terminal or post office. */
 export const deliveryMode = z.enum(['point', 'door']);
 export type DeliveryMode = z.infer<typeof deliveryMode>;
+
+/** «СДЭК, до пункта выдачи». */
+export function deliveryTitle(method: CarrierMethod, mode: DeliveryMode): string {
+  return `${METHOD_TITLES[method]}, ${mode === 'door' ? 'до двери' : POINT_TITLES[method]}`;
+}
 
 const postalCode = z.string().regex(/^\d{6}$/, 'В индексе 6 цифр');
 
@@ -37,12 +48,21 @@ export const place = z.object({
 });
 export type Place = z.infer<typeof place>;
 
+export function placeTitle({ name, region }: Place): string {
+  return region ? `${name}, ${region}` : name;
+}
+
 /** The street and house within a place. */
 export const streetAddress = z.object({
   line: requiredText(200, 'Укажите улицу и дом').regex(/\d|б\/н/i, 'Добавьте номер дома'),
   postalCode: postalCode.nullable(),
 });
 export type StreetAddress = z.infer<typeof streetAddress>;
+
+/** The address as it is written on a parcel. */
+export function fullAddress(where: Place, address: StreetAddress): string {
+  return [address.postalCode, where.region, where.name, address.line].filter(Boolean).join(', ');
+}
 
 export const recipient = z.object({
   name: requiredText(100, 'Укажите, кто получит заказ'),
@@ -130,7 +150,8 @@ export const quoteRequest = z
     city: place.shape.name.optional(),
     place: place.optional(),
     point: z.object({ method: carrierMethod, code: pointCode }).optional(),
-    address: streetAddress.optional(),
+    /** Of the door, where it is known. */
+    postalCode: postalCode.optional(),
   })
   .refine((request) => request.city ?? request.place, { path: ['city'], error: 'Укажите город' });
 export type QuoteRequest = z.infer<typeof quoteRequest>;
@@ -139,7 +160,11 @@ export const savedAddress = z.object({ id, place, address: streetAddress.nullabl
 export type SavedAddress = z.infer<typeof savedAddress>;
 
 /** Where and when an order is collected. */
-export const pickupTerms = z.object({ address: z.string(), hours: z.string(), readyDay: day });
+export const pickupTerms = z.object({
+  /** Null until a manager has described it. */
+  warehouse: z.object({ address: z.string(), hours: z.string() }).nullable(),
+  readyDay: day,
+});
 export type PickupTerms = z.infer<typeof pickupTerms>;
 
 export const lastChoice = z.object({

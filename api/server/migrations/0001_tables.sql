@@ -27,6 +27,58 @@ CREATE TABLE "sign_in_codes" (
 	"requested_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "delivery_quotes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"goods" jsonb NOT NULL,
+	"place" jsonb NOT NULL,
+	"postal_code" text,
+	"point" jsonb,
+	"offers" jsonb NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "order_deliveries" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"method" text NOT NULL,
+	"mode" text NOT NULL,
+	"place" jsonb NOT NULL,
+	"point" jsonb,
+	"address" jsonb,
+	"recipient" jsonb,
+	"price" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "pickup_checks" (
+	"order_id" uuid PRIMARY KEY NOT NULL,
+	"checked_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_addresses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"place" jsonb NOT NULL,
+	"address" jsonb,
+	"recipient" jsonb NOT NULL,
+	"used_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shipments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"order_id" uuid NOT NULL,
+	"attempt" integer NOT NULL,
+	"method" text NOT NULL,
+	"state" text NOT NULL,
+	"reference" text NOT NULL,
+	"by_hand" boolean DEFAULT false NOT NULL,
+	"tracking_nos" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"stage" text,
+	"timeline" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"problem" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "manager_changes" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "manager_changes_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"subject" text NOT NULL,
@@ -64,7 +116,13 @@ CREATE TABLE "users" (
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "delivery_quotes" ADD CONSTRAINT "delivery_quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_addresses" ADD CONSTRAINT "saved_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "delivery_quotes_user_id_index" ON "delivery_quotes" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_addresses_user_id_key_index" ON "saved_addresses" USING btree ("user_id","key");--> statement-breakpoint
+CREATE UNIQUE INDEX "shipments_order_id_attempt_index" ON "shipments" USING btree ("order_id","attempt");--> statement-breakpoint
+CREATE UNIQUE INDEX "one_live_shipment" ON "shipments" USING btree ("order_id") WHERE "shipments"."state" in ('booking', 'unsure', 'booked');--> statement-breakpoint
 CREATE INDEX "manager_changes_subject_id_index" ON "manager_changes" USING btree ("subject","id");--> statement-breakpoint
 CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");

@@ -1,0 +1,63 @@
+import { and, desc, eq, inArray } from 'drizzle-orm';
+import type { ShipmentState, Stage } from '@/api/contract/shipments';
+import type { Db } from '../platform/database';
+import type { Topic } from '../platform/jobs';
+import { shipments, type Shipment } from './tables';
+
+/** What a carrier's news asks of the manager, who alone moves the order. */
+export type ShipmentPrompt = 'handed_over' | 'delivered' | 'lost' | 'returned' | 'problem';
+
+export interface ShipmentNews {
+  trackingNo: string | null;
+  prompt: ShipmentPrompt | null;
+}
+
+/** Jobs may run out of order, so a subscriber reads the news afresh with `readShipmentState`. */
+export const shipmentChanged: Topic<{ orderId: string }> = { topic: 'shipment-changed' };
+
+/** The states in which the carrier has, or may have, a booking. An order has one such shipment at most. */
+export const LIVE_STATES: ShipmentState[] = ['booking', 'unsure', 'booked'];
+
+export function isLive(shipment: Shipment | undefined): shipment is Shipment {
+  return shipment !== undefined && LIVE_STATES.includes(shipment.state);
+}
+
+const PROMPTS: Record<Stage, ShipmentPrompt | null> = {
+  booked: null,
+  in_transit: 'handed_over',
+  ready_for_pickup: 'handed_over',
+  delivered: 'delivered',
+  returning: 'problem',
+  returned: 'returned',
+  lost: 'lost',
+  cancelled: 'problem',
+};
+
+export async function latestShipment(db: Db, orderId: string): Promise<Shipment | undefined> {
+  const [shipment] = await db
+    .select()
+    .from(shipments)
+    .where(eq(shipments.orderId, orderId))
+    .orderBy(desc(shipments.attempt))
+    .limit(1);
+  return shipment;
+}
+
+export function newsOf(shipment: Shipment | undefined): ShipmentNews {
+  if (!isLive(shipment)) {
+    return { trackingNo: null, prompt: shipment?.state === 'failed' ? 'problem' : null };
+  }
+  const ofStage = shipment.stage && PROMPTS[shipment.stage];
+  const isSettled = ofStage !== null && ofStage !== 'handed_over';
+  return {
+    trackingNo: shipment.trackingNos.join(', ') || null,
+    prompt: shipment.problem && !isSettled ? 'problem' : ofStage,
+  };
+}
+
+export async function closeShipments(tx: Db, orderId: string): Promise<void> {
+  await tx
+    .update(shipments)
+    .set({ state: 'closed' })
+    .where(and(eq(shipments.orderId, orderId), inArray(shipments.state, [...LIVE_STATES, 'failed'])));
+}
