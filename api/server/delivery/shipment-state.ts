@@ -18,7 +18,7 @@ export const shipmentChanged: Topic<{ orderId: string }> = { topic: 'shipment-ch
 /** The states in which the carrier has, or may have, a booking. An order has one such shipment at most. */
 export const LIVE_STATES: ShipmentState[] = ['booking', 'unsure', 'booked'];
 
-export function isLive(shipment: Shipment | undefined): shipment is Shipment {
+export function isLive(shipment: Shipment | undefined): boolean {
   return shipment !== undefined && LIVE_STATES.includes(shipment.state);
 }
 
@@ -44,7 +44,7 @@ export async function latestShipment(db: Db, orderId: string): Promise<Shipment 
 }
 
 export function newsOf(shipment: Shipment | undefined): ShipmentNews {
-  if (!isLive(shipment)) {
+  if (!shipment || !isLive(shipment)) {
     return { trackingNo: null, prompt: shipment?.state === 'failed' ? 'problem' : null };
   }
   const ofStage = shipment.stage && PROMPTS[shipment.stage];
