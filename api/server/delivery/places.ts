@@ -21,6 +21,8 @@ export const addressSuggestion = z.object({
     settlement_fias_id: part,
     settlement_kladr_id: part,
     street_with_type: part,
+    stead_type: part,
+    stead: part,
     house_type: part,
     house: part,
     block_type: part,
@@ -54,6 +56,7 @@ export function placeOf({ data }: Suggestion): Place | null {
 
 export function streetLineOf({ data }: Suggestion): string {
   const numbers = [
+    [data.stead_type, data.stead],
     [data.house_type, data.house],
     [data.block_type, data.block],
     [data.flat_type, data.flat],
@@ -103,7 +106,7 @@ export function servePlaces({ http, dadata, limits }: Platform): Places {
         .map((suggestion) => ({
           line: streetLineOf(suggestion),
           postalCode: suggestion.data.postal_code ?? null,
-          hasHouse: Boolean(suggestion.data.house),
+          hasHouse: Boolean(suggestion.data.house ?? suggestion.data.stead),
         })),
     };
   });
