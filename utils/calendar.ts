@@ -50,6 +50,11 @@ export function afterQuietHours(moment: Date): Date {
   return moscowMoment(addDays(moscowDay(moment), hour < QUIET_UNTIL_HOUR ? 0 : 1), QUIET_UNTIL_HOUR);
 }
 
+/** When today's quiet hours begin. */
+export function quietHoursStart(moment: Date): Date {
+  return moscowMoment(moscowDay(moment), QUIET_FROM_HOUR);
+}
+
 const in2027 = (days: string): Day[] => days.split(' ').map((day) => `2027-${day}`);
 
 /** Government decree 1187 of 2026, known second-hand. A manager adds later years in the back office. */

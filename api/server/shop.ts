@@ -9,8 +9,8 @@ import { deliveryEnvironment } from './delivery/environment';
 import { registerDocuments } from './documents';
 import { registerFavourites } from './favourites';
 import { registerFitment, type Fitment } from './fitment';
-import { registerNotifications } from './notifications';
-import { notificationsEnvironment } from './notifications/environment';
+import { registerNotifications, type Notifications } from './notifications';
+import { apnsEnvironment, fcmEnvironment } from './notifications/environment';
 import { registerOrders } from './orders';
 import { registerPlates, type Plates } from './plates';
 import { platesEnvironment } from './plates/environment';
@@ -34,6 +34,7 @@ export interface Shop {
   cart: Cart;
   delivery: Delivery;
   fitment: Fitment;
+  notifications: Notifications;
   plates: Plates;
   points: Points;
   /** Starts the job workers and takes requests. Gives the address that it listens on. */
@@ -47,7 +48,8 @@ const ENVIRONMENT = {
   dadata: dadataEnvironment,
   accounts: accountsEnvironment,
   delivery: deliveryEnvironment,
-  notifications: notificationsEnvironment,
+  apns: apnsEnvironment,
+  fcm: fcmEnvironment,
   plates: platesEnvironment,
   chat: chatEnvironment,
 };
@@ -66,7 +68,7 @@ export async function openShop(variables: Variables, demo?: DemoParts): Promise<
   const delivery = await registerDelivery(platform, config.delivery);
   const documents = await registerDocuments(platform);
   const points = await registerPoints(platform);
-  const notifications = await registerNotifications(platform, config.notifications);
+  const notifications = await registerNotifications(platform, config);
 
   const fitment = await registerFitment(platform);
 

@@ -4,8 +4,7 @@ import { DAY_MS, MINUTE_MS } from '@/utils/moscow-time';
 import { onlyRow, type Db } from '../platform/database';
 import type { Authenticator } from '../platform/http';
 import type { Platform } from '../platform/platform';
-import { users } from '../platform/tables';
-import { sessions } from './tables';
+import { sessions, users } from '../platform/tables';
 
 const ACCESS_MS = 15 * MINUTE_MS;
 export const REFRESH_MS = 90 * DAY_MS;
@@ -29,7 +28,7 @@ export interface Sessions {
 export function createSessions({ db, signer, clock }: Platform): Sessions {
   // Looked up on every call, so that sign-out, erasure and a change of role hold at once.
   const userOfSession = db
-    .select({ id: users.id, email: users.email, role: users.role })
+    .select({ id: users.id, email: users.email, role: users.role, sessionId: sessions.id })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(eq(sessions.id, sql.placeholder('id')))

@@ -1,4 +1,4 @@
-import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { moment, userReference } from '../platform/tables';
 
 export const signInCodes = pgTable('sign_in_codes', {
@@ -8,18 +8,6 @@ export const signInCodes = pgTable('sign_in_codes', {
   consentVersion: text().notNull(),
   requestedAt: moment().notNull(),
 });
-
-export const sessions = pgTable(
-  'sessions',
-  {
-    id: uuid().primaryKey().defaultRandom(),
-    userId: userReference(),
-    /** Counts rotations. A refresh token names the generation that it was issued for. */
-    generation: integer().notNull().default(0),
-    rotatedAt: moment().notNull(),
-  },
-  (table) => [index().on(table.userId)],
-);
 
 export const identities = pgTable(
   'identities',

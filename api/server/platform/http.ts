@@ -6,6 +6,7 @@ export interface User {
   id: string;
   email: string;
   role: 'buyer' | 'manager';
+  sessionId: string;
 }
 
 export interface UploadedFile {

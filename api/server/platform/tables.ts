@@ -31,6 +31,18 @@ export const userReference = (): NotNull<PgUUIDBuilderInitial<''>> =>
     .notNull()
     .references(() => users.id, { onDelete: 'cascade' });
 
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: userReference(),
+    /** Counts rotations. A refresh token names the generation that it was issued for. */
+    generation: integer().notNull().default(0),
+    rotatedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
 export const photos = pgTable(
   'photos',
   {
