@@ -141,7 +141,10 @@ export const quote = z.object({
   /** The point that the request named. */
   point: pickupPoint.extend({ method: carrierMethod }).nullable(),
   options: z.array(quoteOption),
+  /** The carriers that have no option at all. */
   unavailable: z.array(quoteGap),
+  /** Every way, to a point or to the door, that has no price. */
+  gaps: z.array(quoteGap),
 });
 export type Quote = z.infer<typeof quote>;
 

@@ -50,7 +50,7 @@ const destination = z.object({
   address: z.string().nullable(),
   pointHours: z.string().nullable(),
   recipient: recipient.nullable(),
-  /** Counted from the day on which the parcel leaves. Null when the carrier named no term. */
+  /** While the parcel is on its way, where the carrier named a term. */
   expected: z.object({ earliestDay: day, latestDay: day }).nullable(),
 });
 export type DestinationView = z.infer<typeof destination>;
@@ -96,6 +96,8 @@ export const officeDelivery = z.object({
       byHand: z.boolean(),
       /** What went wrong, and what to do. */
       problem: z.string().nullable(),
+      /** What the carrier said with the booking. */
+      note: z.string().nullable(),
       tracking: tracking.nullable(),
     })
     .nullable(),
@@ -175,6 +177,11 @@ export const shipmentRoutes = {
     ...command,
     path: '/office/shipments/:id/refresh',
     summary: 'Ask the carrier where the parcel is',
+  }),
+  dismissProblem: route({
+    ...command,
+    path: '/office/shipments/:id/dismiss',
+    summary: 'Mark a carrier’s warning as dealt with',
   }),
   reportStage: route({
     ...command,

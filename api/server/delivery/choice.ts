@@ -10,7 +10,8 @@ import {
 import { ApiError } from '@/api/contract/errors';
 import { parsePhone } from '@/utils/phone';
 import type { Db } from '../platform/database';
-import { deliveryQuotes, type Offer, type OrderDeliveryRow, type Price } from './tables';
+import type { Price } from './carrier';
+import { deliveryQuotes, type Offer, type OrderDeliveryRow } from './tables';
 
 export interface Line {
   productId: string;
@@ -39,7 +40,7 @@ export function addressOf({ place, point, address }: Omit<OrderDeliveryRow, 'ord
   return point?.address ?? (address && fullAddress(place, address));
 }
 
-function isSameGoods(quoted: readonly Line[], lines: readonly Line[]): boolean {
+export function isSameGoods(quoted: readonly Line[], lines: readonly Line[]): boolean {
   const quantities = quantitiesOf(lines);
   return (
     quoted.length === quantities.size && quoted.every((one) => quantities.get(one.productId) === one.qty)
@@ -101,6 +102,7 @@ export async function checkChoice(
     address,
     recipient: { name: recipient.name, phone: parsePhone(recipient.phone) ?? recipient.phone },
     price,
+    goods: quote.goods,
   };
   return {
     method,

@@ -3,12 +3,22 @@ import type { DeliveryChoice } from '@/api/contract/delivery';
 import type { Db } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { saveAddress, serveAddresses } from './addresses';
+import { workBookings } from './booking-job';
+import { createCarriers } from './carriers';
 import { checkChoice, type CheckedDelivery, type Line } from './choice';
+import { createConnections } from './connections';
+import { createDispatch, type Dispatch } from './dispatch';
 import type { DeliveryConfig } from './environment';
+import { createPickup, type Pickup } from './pickup';
 import { servePlaces } from './places';
+import { createPoints } from './points';
+import { serveQuotes, type MakeQuote } from './quotes';
+import { createRates } from './rates';
 import { serveSettings, type DeliverySettings } from './settings';
+import { serveShipments } from './shipment-routes';
 import { closeShipments, isLive, latestShipment, newsOf, type ShipmentNews } from './shipment-state';
 import { orderDeliveries } from './tables';
+import { serveTracking } from './tracking';
 
 export type { CheckedDelivery };
 export { shipmentChanged, type ShipmentNews, type ShipmentPrompt } from './shipment-state';
@@ -27,16 +37,32 @@ export interface Delivery {
   closeShipments(tx: Db, orderId: string): Promise<void>;
   eraseContacts(tx: Db, orderIds: string[]): Promise<void>;
   settings: DeliverySettings;
+  quote: MakeQuote;
+  dispatch: Dispatch;
+  pickup: Pickup;
 }
 
-export async function registerDelivery(platform: Platform, _config: DeliveryConfig): Promise<Delivery> {
+export async function registerDelivery(platform: Platform, config: DeliveryConfig): Promise<Delivery> {
   const { clock } = platform;
-  const settings = serveSettings(platform, []);
-  servePlaces(platform);
+  const connections = createConnections(platform, createCarriers(config));
+  const settings = serveSettings(platform, connections.methods);
+  const quote = serveQuotes(platform, {
+    connections,
+    settings,
+    places: servePlaces(platform),
+    points: createPoints(platform, connections),
+    rates: createRates(platform, connections),
+  });
   serveAddresses(platform);
+  serveShipments(platform, connections);
+  serveTracking(platform, connections);
+  workBookings(platform, connections);
 
   return {
     settings,
+    quote,
+    dispatch: createDispatch(platform, connections),
+    pickup: createPickup(platform),
     closeShipments,
     check: (tx, order) => checkChoice(tx, order, clock.now()),
     async keep(tx, orderId, { userId, destination }) {

@@ -1,8 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import { and, desc, eq, inArray } from 'drizzle-orm';
-import type { ShipmentState, Stage } from '@/api/contract/shipments';
+import type { ShipmentState, Stage, TimelineStep } from '@/api/contract/shipments';
 import type { Db } from '../platform/database';
-import type { Topic } from '../platform/jobs';
+import { found } from '../platform/errors';
+import type { Jobs, Topic } from '../platform/jobs';
 import { shipments, type Shipment } from './tables';
+import { buildTimeline } from './timeline';
 
 /** What a carrier's news asks of the manager, who alone moves the order. */
 export type ShipmentPrompt = 'handed_over' | 'delivered' | 'lost' | 'returned' | 'problem';
@@ -58,6 +61,46 @@ export function newsOf(shipment: Shipment | undefined): ShipmentNews {
 export async function closeShipments(tx: Db, orderId: string): Promise<void> {
   await tx
     .update(shipments)
-    .set({ state: 'closed' })
+    .set({ state: 'closed', request: null, nextPollAt: null })
     .where(and(eq(shipments.orderId, orderId), inArray(shipments.state, [...LIVE_STATES, 'failed'])));
+}
+
+export function timelineOf(shipment: Pick<Shipment, 'ownEvents' | 'carrierEvents'>): TimelineStep[] {
+  return buildTimeline([...shipment.ownEvents, ...shipment.carrierEvents]);
+}
+
+export async function lockShipment(tx: Db, id: string): Promise<Shipment> {
+  const [shipment] = await tx.select().from(shipments).where(eq(shipments.id, id)).for('update');
+  return found(shipment, 'Отправление не найдено');
+}
+
+/** Changes a locked shipment, derives its stage, and tells the order when there is news. */
+export async function changeShipment(
+  tx: Db,
+  jobs: Jobs,
+  shipment: Shipment,
+  change: Partial<Shipment>,
+): Promise<void> {
+  const stage = timelineOf({ ...shipment, ...change }).at(-1)?.stage ?? null;
+  await tx
+    .update(shipments)
+    .set({ ...change, stage })
+    .where(eq(shipments.id, shipment.id));
+  if (!isDeepStrictEqual(newsOf(shipment), newsOf({ ...shipment, ...change, stage }))) {
+    await jobs.publish(tx, shipmentChanged, { orderId: shipment.orderId });
+  }
+}
+
+/** The change by which a shipment gets its numbers, and is polled from then on. */
+export function asBooked(trackingNos: string[], now: Date): Partial<Shipment> {
+  return {
+    state: 'booked',
+    trackingNos,
+    request: null,
+    problem: null,
+    carrierEvents: [],
+    ownEvents: [{ stage: 'booked', at: now.toISOString(), location: null }],
+    alertsSeen: 0,
+    nextPollAt: now,
+  };
 }

@@ -1,29 +1,39 @@
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type {
   CarrierMethod,
   DeliveryMode,
   PickupPoint,
   Place,
-  QuoteGap,
   Recipient,
   StreetAddress,
 } from '@/api/contract/delivery';
 import type { ShipmentState, Stage, TimelineStep } from '@/api/contract/shipments';
 import type { Goods } from '@/utils/packing';
 import { moment, userReference } from '../platform/tables';
+import type { Answer, Booking, BookingBox, BookingRequest, CarrierPoint, Price } from './carrier';
 
-/** A carrier's price and term, and the tariff that must be booked to get them. */
-export interface Price {
-  priceKopecks: number;
-  tariff: string;
-  minDays: number;
-  maxDays: number;
-  dayKind: 'working' | 'calendar';
-}
+export type Rate = Answer | { kind: 'pending'; reason: string };
+export type Offer = Rate & { method: CarrierMethod; mode: DeliveryMode };
 
-export type Answer = { kind: 'priced'; price: Price } | Pick<QuoteGap, 'kind' | 'reason'>;
-export type Offer = Answer & { method: CarrierMethod; mode: DeliveryMode };
+export type ShipmentBox = BookingBox & { name: string };
+
+/** Carriers' answers, shared by all processes. A row without one means that a process is asking. */
+export const carrierRates = pgTable('carrier_rates', {
+  key: text().primaryKey(),
+  answer: jsonb().$type<Answer>(),
+  expiresAt: moment().notNull(),
+});
+
+/** The last good list of a carrier's points in a place. */
+export const carrierPoints = pgTable('carrier_points', {
+  key: text().primaryKey(),
+  method: text().$type<CarrierMethod>().notNull(),
+  place: jsonb().$type<Place>().notNull(),
+  points: jsonb().$type<CarrierPoint[]>().notNull(),
+  fetchedAt: moment().notNull(),
+  usedAt: moment().notNull(),
+});
 
 /** What a buyer was shown, held until they confirm. */
 export const deliveryQuotes = pgTable(
@@ -68,6 +78,8 @@ export const orderDeliveries = pgTable('order_deliveries', {
   recipient: jsonb().$type<Recipient>(),
   /** Null when a manager set the cost. */
   price: jsonb().$type<Price>(),
+  /** The goods for which the price was given. */
+  goods: jsonb().$type<Goods[]>().notNull(),
 });
 
 export const pickupChecks = pgTable('pickup_checks', {
@@ -86,15 +98,29 @@ export const shipments = pgTable(
     state: text().$type<ShipmentState>().notNull(),
     /** Our number for it in the carrier's account. No two shipments share one. */
     reference: text().notNull(),
-    byHand: boolean().notNull().default(false),
+    boxes: jsonb().$type<ShipmentBox[]>().notNull(),
+    /** What the booking job sends. It names people, so it is kept only until the job has its answer. */
+    request: jsonb().$type<BookingRequest>(),
+    /** When a request that the carrier may have taken went out. Written before it does. */
+    sentAt: moment(),
+    /** Null for a shipment that was booked elsewhere. */
+    booking: jsonb().$type<Booking>(),
     trackingNos: jsonb().$type<string[]>().notNull().default([]),
     stage: text().$type<Stage>(),
-    timeline: jsonb().$type<TimelineStep[]>().notNull().default([]),
+    /** The carrier's latest history, whole, since a carrier may withdraw an event. */
+    carrierEvents: jsonb().$type<TimelineStep[]>().notNull().default([]),
+    /** The booking, and outcomes that a manager recorded. */
+    ownEvents: jsonb().$type<TimelineStep[]>().notNull().default([]),
+    keptUntil: date(),
+    alertsSeen: integer().notNull().default(0),
+    polledAt: moment(),
+    nextPollAt: moment(),
     problem: text(),
     createdAt: moment().notNull(),
   },
   (table) => [
     uniqueIndex().on(table.orderId, table.attempt),
+    index().on(table.nextPollAt),
     uniqueIndex('one_live_shipment')
       .on(table.orderId)
       .where(sql`${table.state} in ('booking', 'unsure', 'booked')`),

@@ -34,6 +34,21 @@ CREATE TABLE "buyer_profiles" (
 	CONSTRAINT "buyer_profiles_userId_inn_kpp_unique" UNIQUE NULLS NOT DISTINCT("user_id","inn","kpp")
 );
 --> statement-breakpoint
+CREATE TABLE "carrier_points" (
+	"key" text PRIMARY KEY NOT NULL,
+	"method" text NOT NULL,
+	"place" jsonb NOT NULL,
+	"points" jsonb NOT NULL,
+	"fetched_at" timestamp with time zone NOT NULL,
+	"used_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "carrier_rates" (
+	"key" text PRIMARY KEY NOT NULL,
+	"answer" jsonb,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "delivery_quotes" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -53,7 +68,8 @@ CREATE TABLE "order_deliveries" (
 	"point" jsonb,
 	"address" jsonb,
 	"recipient" jsonb,
-	"price" jsonb
+	"price" jsonb,
+	"goods" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "pickup_checks" (
@@ -78,10 +94,18 @@ CREATE TABLE "shipments" (
 	"method" text NOT NULL,
 	"state" text NOT NULL,
 	"reference" text NOT NULL,
-	"by_hand" boolean DEFAULT false NOT NULL,
+	"boxes" jsonb NOT NULL,
+	"request" jsonb,
+	"sent_at" timestamp with time zone,
+	"booking" jsonb,
 	"tracking_nos" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"stage" text,
-	"timeline" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"carrier_events" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"own_events" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"kept_until" date,
+	"alerts_seen" integer DEFAULT 0 NOT NULL,
+	"polled_at" timestamp with time zone,
+	"next_poll_at" timestamp with time zone,
 	"problem" text,
 	"created_at" timestamp with time zone NOT NULL
 );
@@ -183,6 +207,7 @@ CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");
 CREATE INDEX "delivery_quotes_user_id_index" ON "delivery_quotes" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_addresses_user_id_key_index" ON "saved_addresses" USING btree ("user_id","key");--> statement-breakpoint
 CREATE UNIQUE INDEX "shipments_order_id_attempt_index" ON "shipments" USING btree ("order_id","attempt");--> statement-breakpoint
+CREATE INDEX "shipments_next_poll_at_index" ON "shipments" USING btree ("next_poll_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_shipment" ON "shipments" USING btree ("order_id") WHERE "shipments"."state" in ('booking', 'unsure', 'booked');--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sent_at_index" ON "notifications" USING btree ("user_id","sent_at");--> statement-breakpoint
 CREATE INDEX "notifications_id_index" ON "notifications" USING btree ("id") WHERE "notifications"."sent_at" is null;--> statement-breakpoint
