@@ -1,0 +1,62 @@
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { Material, ProductType, Sizes, Subtype } from '@/api/contract/products';
+import type { Serration } from '@/utils/fit/mounting';
+
+export const products = pgTable(
+  'products',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    /** The order in which the catalog shows them. */
+    position: integer().notNull().generatedByDefaultAsIdentity(),
+    sku: text().notNull().unique(),
+    barcodes: text().array().notNull().default([]),
+    name: text().notNull(),
+    type: text().$type<ProductType>().notNull(),
+    subtype: text().$type<Subtype>(),
+    material: text().$type<Material>().notNull(),
+    priceKopecks: bigint({ mode: 'number' }).notNull(),
+    onHand: integer().notNull().default(0),
+    reserved: integer().notNull().default(0),
+    weightG: integer().notNull(),
+    piecesPerSet: integer().notNull(),
+    chuckInch: integer(),
+    diameterMm: doublePrecision(),
+    serration: text().$type<Serration>(),
+    /** A jaw's slot, or a T-nut's tongue. */
+    slotMm: doublePrecision(),
+    /** A jaw's bolt, or the thread of a nut or screw. */
+    bolt: text(),
+    spacingMm: doublePrecision(),
+    /** The T-slot family that a nut is for. */
+    slotFamily: text(),
+    sizes: jsonb().$type<Sizes>().notNull().default({}),
+    listedModelIds: uuid().array().notNull().default([]),
+    photoIds: uuid().array().notNull().default([]),
+    /** Written by `searchTextOf`. */
+    searchText: text().notNull(),
+    isWithdrawn: boolean().notNull().default(false),
+  },
+  (table) => [
+    index().on(table.position),
+    index().on(table.type, table.position),
+    index().on(table.diameterMm),
+    index().on(table.slotFamily),
+    index().using('gin', table.listedModelIds),
+    index().using('gin', table.searchText.op('gin_trgm_ops')),
+    check('products_stock', sql`${table.reserved} >= 0 and ${table.onHand} >= 0`),
+  ],
+);
+
+export type ProductRow = typeof products.$inferSelect;
