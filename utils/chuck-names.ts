@@ -59,7 +59,7 @@ function spellingsOf<Entry extends NamedChuck>(entry: Entry): Spelling<Entry>[] 
 }
 
 /** Whether a dash or a point ties a word to the one before, as in 2405-200-53K. */
-function continues(before: Word | undefined, word: Word | undefined): boolean {
+export function continues(before: Word | undefined, word: Word | undefined): boolean {
   if (!before || !word || /^[A-Z]{4,}$/.test(before.text)) return false;
   return word.gap === '-' || (word.gap === '.' && /^\d\d$/.test(before.text.slice(-1) + word.text[0]));
 }

@@ -1,0 +1,118 @@
+import { SURE_CONFIDENCE } from '@/api/contract/plates';
+import { keyOf } from '@/utils/chuck-names-spelling';
+import type { Lexicon, ListedChuck } from './lexicon';
+import { holdsWord, rivalry } from './likeness';
+import { assemble } from './pieces';
+import { tally, type Sighting } from './sightings';
+
+export interface Score {
+  entry: ListedChuck;
+  confidence: number;
+}
+
+export interface Judgement {
+  /** The entries that were seen, the likeliest first. */
+  scores: Score[];
+  brands: string[];
+  /** The marking is that of a cylinder, a motor or the like. */
+  isOtherThing: boolean;
+}
+
+/** The evidence for one entry, in clear readings. */
+interface Claim {
+  entry: ListedChuck;
+  key: string;
+  support: number;
+  /** The keys that a reading of something else could differ from. */
+  parts: string[];
+  isAssembled: boolean;
+}
+
+const OTHER_THINGS = ['CYLINDER', 'BEARING', 'BORING', 'FORMING', 'SOFTJAW', 'HARDJAW', 'TOPJAW'].map(keyOf);
+const OTHER_SIGNS = /\b(MOTOR|LATHE(?! ?CHUCK)|RING|T-?NUTS?)\b|\d ?(HZ|KW)\b|^(JAWS? )?FOR /;
+const CHUCK_SIGNS = /MAX|CHUCK|R\.? ?P\.? ?M|MIN-?1|\dKN| KN\b|KGF/;
+const SEEN = 0.4;
+const RIVAL_WEIGHT = 3;
+/** The most that a reading with a known flaw can reach. */
+const DOUBTFUL = 0.5;
+
+const weightOf = (sightings: Sighting[]): number => sightings.reduce((sum, { weight }) => sum + weight, 0);
+
+function claimsOf(sightings: Sighting[], lexicon: Lexicon): Claim[] {
+  const claims = new Map<ListedChuck, Claim>();
+  for (const { mentions, weight } of sightings) {
+    for (const { entries, key } of mentions) {
+      for (const entry of entries) {
+        const claim = claims.get(entry) ?? { entry, key, support: 0, parts: [key], isAssembled: false };
+        claims.set(entry, { ...claim, support: claim.support + weight });
+      }
+    }
+  }
+  const whole = [...claims.values()].filter(({ support }) => support >= SEEN);
+  for (const { entry, key, weight, pieces } of assemble(sightings, lexicon)) {
+    const outweighs = weight > (claims.get(entry)?.support ?? 0);
+    // Beside a name that is written whole, pieces count only where they carry it on.
+    if (outweighs && whole.every((claim) => key.includes(claim.key))) {
+      claims.set(entry, { entry, key, support: weight, parts: [key, ...pieces], isAssembled: true });
+    }
+  }
+  return [...claims.values()];
+}
+
+/** How strongly one sighting speaks against a claim. */
+function objection(claim: Claim, { mentions, phrases }: Sighting, lexicon: Lexicon): number {
+  const own = mentions.find(({ entries }) => entries.includes(claim.entry));
+  // «2405-200 53K» has lost its dash, and «B-21 0» has gained a space.
+  const goesOn = own && lexicon.canGoOn(own.key) && /^\d{1,3}[A-Z]?$/.test(own.phrase.nextWord);
+  if (own) return goesOn ? 0.5 : 0;
+  const near = phrases.map(({ key, text }) => {
+    const isLonger = key.startsWith(claim.key) && /^\d{2,3}[A-Z]?$/.test(key.slice(claim.key.length));
+    if (isLonger && !text.includes(' ')) return 0.8;
+    return Math.max(...claim.parts.map((part) => (part.length > 2 ? rivalry(part, key) : 0)));
+  });
+  const others = mentions.map(({ key }) => (claim.key.includes(key) ? 0.15 : 0.7));
+  return Math.max(0, ...near, ...others);
+}
+
+/** Support that is `ratio` times what it must be, as a probability that is 0.6 at 1. */
+function calibrated(ratio: number): number {
+  const odds = (SURE_CONFIDENCE / (1 - SURE_CONFIDENCE)) * ratio ** 4;
+  return Math.min(0.99, odds / (1 + odds));
+}
+
+export function judge(sightings: Sighting[], lexicon: Lexicon): Judgement {
+  const brandWeights = [...tally(sightings, (sighting) => sighting.brands)].sort((a, b) => b[1] - a[1]);
+  const brands = brandWeights.filter(([, weight]) => weight >= 0.75 * SEEN).map(([brand]) => brand);
+  const shows = (isSign: (text: string) => boolean): boolean =>
+    weightOf(sightings.filter(({ text, weight }) => weight > 0.02 && isSign(text))) >= SEEN;
+  const isOtherThing = shows(
+    (text) => OTHER_SIGNS.test(text) || OTHER_THINGS.some((word) => holdsWord(keyOf(text), word)),
+  );
+  const looksLikeChuck = shows((text) => CHUCK_SIGNS.test(text));
+  const claims = claimsOf(sightings, lexicon).filter(({ support }) => support > 0.02);
+
+  function isDoubtful(claim: Claim): boolean {
+    const { entry, key, isAssembled } = claim;
+    const peers = claims.filter((other) => other !== claim && other.support > claim.support / 2);
+    const isOutdone = peers.some((other) => other.isAssembled && !key.includes(other.key));
+    if (isOtherThing || isOutdone) return true;
+    if (brands.includes(entry.brand)) {
+      return peers.some((other) => other.key === key && brands.includes(other.entry.brand));
+    }
+    if (brands.length > 0 || peers.some((other) => other.key === key)) return true;
+    // With no brand in the frame, a bare number or a short code could be on anything.
+    const isPunctuated = sightings.some(({ mentions }) =>
+      mentions.some(({ entries, phrase }) => entries.includes(entry) && /[-.]/.test(phrase.text)),
+    );
+    const isPlain = key.length <= (isAssembled ? 5 : 3) || (/^[A-Z]?\d+$/.test(key) && !isPunctuated);
+    return isPlain && !looksLikeChuck;
+  }
+
+  const scores = claims.map((claim) => {
+    const against = sightings.reduce((sum, one) => sum + one.weight * objection(claim, one, lexicon), 0);
+    const needed = brands.includes(claim.entry.brand) ? 1.3 : 1.7;
+    const confidence = calibrated(claim.support / (needed + RIVAL_WEIGHT * against));
+    return { entry: claim.entry, confidence: confidence * (isDoubtful(claim) ? DOUBTFUL : 1) };
+  });
+  return { scores: scores.sort((a, b) => b.confidence - a.confidence), brands, isOtherThing };
+}

@@ -1,0 +1,47 @@
+import type { Curve } from './curves';
+import { createDecoder, type Reading } from './decoding';
+import { findLines, type Look } from './detection';
+import type { Models } from './models';
+import type { Pyramid } from './picture';
+import { cutStrip, middleOf, upsideDown, type Cut } from './strips';
+
+/** A line of the photo, which can be read again in other cuts. */
+export interface Line {
+  first: Reading;
+  reread(cut: Cut): Promise<Reading>;
+}
+
+export interface Ocr {
+  find(photo: Pyramid, look: Look): Promise<Curve[]>;
+  /** Reads a line whichever way up it is. `makesSense` settles a short word that is legible both ways. */
+  read(photo: Pyramid, curve: Curve, cut: Cut, makesSense: (reading: Reading) => boolean): Promise<Line>;
+}
+
+const SHORT_TEXT = 6;
+
+export const textOf = ({ guesses }: Reading): string => guesses[0]?.text ?? '';
+
+export function createOcr(models: Models): Ocr {
+  const decode = createDecoder(models.classes);
+
+  return {
+    find: (photo, look) => findLines(models, photo, look),
+    async read(photo, curve, cut, makesSense) {
+      const strip = cutStrip(photo, curve, cut);
+      async function readAs(isTurned: boolean): Promise<Line> {
+        const readStrip = async (picture: typeof strip): Promise<Reading> =>
+          decode(await models.recognise(isTurned ? upsideDown(picture) : picture));
+        return { first: await readStrip(strip), reread: (other) => readStrip(cutStrip(photo, curve, other)) };
+      }
+
+      const [upright = 1] = await models.orient(middleOf(strip));
+      const likely = await readAs(upright < 0.5);
+      const isPlain = Math.abs(upright - 0.5) > 0.45 && textOf(likely.first).length > SHORT_TEXT;
+      if (likely.first.clarity > 0.8 && (isPlain || makesSense(likely.first))) return likely;
+      const other = await readAs(upright >= 0.5);
+      const merit = ({ first }: Line): number =>
+        first.clarity * (1 - 0.5 ** textOf(first).length) + (makesSense(first) ? 0.2 : 0);
+      return merit(other) > merit(likely) ? other : likely;
+    },
+  };
+}
