@@ -1,7 +1,56 @@
+import { isJaw, type Product } from '@/api/contract/products';
+import { chuckKey, type ChuckRef } from '@/utils/fit/chuck';
+import type { ProductRow } from '../catalog/tables';
+import type { Db } from '../platform/database';
 import type { Platform } from '../platform/platform';
+import { judgeFor, readCandidates } from './fitting';
+import { presentProduct } from './present';
+import { openRegister, type Register } from './register';
+import { serveChucks, serveProducts } from './routes';
 
-export type Fitment = object;
+export type { Register };
 
-export async function registerFitment(_platform: Platform): Promise<Fitment> {
-  return {};
+export interface Fitment {
+  /** May query the database, so call it before a transaction opens. */
+  register(): Promise<Register>;
+  /** Runs a transaction that edits the register, and makes every process read it again. */
+  changeRegister<Result>(write: (tx: Db) => Promise<Result>): Promise<Result>;
+  /** The ids of the products on sale that fit, jaws first. */
+  fittingIds(chuck: ChuckRef): Promise<string[]>;
+  /** Gives each line its product as buyers see it, with its fit for the line's own chuck. */
+  describe<Line extends { row: ProductRow; chuck: ChuckRef | null }>(
+    db: Db,
+    register: Register,
+    lines: Line[],
+  ): Promise<(Line & { product: Product; chuckTitle: string | null })[]>;
+}
+
+export async function registerFitment(platform: Platform): Promise<Fitment> {
+  const cache = await openRegister(platform);
+  serveProducts(platform, cache);
+  serveChucks(platform, cache);
+
+  return {
+    register: cache.get,
+    changeRegister: cache.change,
+    async fittingIds(ref) {
+      const chuck = (await cache.get()).resolve(ref);
+      if (!chuck) return [];
+      const candidates = await readCandidates(platform.db, chuck);
+      return candidates.filter(judgeFor(chuck, candidates)).map(({ id }) => id);
+    },
+    async describe(db, register, lines) {
+      const candidatesOf = new Map<string, ProductRow[]>();
+      const described = [];
+      for (const line of lines) {
+        const [chuck, key] = [register.resolve(line.chuck), chuckKey(line.chuck)];
+        if (chuck && !isJaw(line.row) && !candidatesOf.has(key))
+          candidatesOf.set(key, await readCandidates(db, chuck));
+        const fit = chuck ? (judgeFor(chuck, candidatesOf.get(key) ?? [])(line.row) ?? 'none') : undefined;
+        const product: Product = { ...presentProduct(line.row, register, platform.photos), fit };
+        described.push({ ...line, product, chuckTitle: chuck?.title ?? null });
+      }
+      return described;
+    },
+  };
 }

@@ -17,6 +17,8 @@ export interface Register {
   names: ChuckNames<ChuckModelRow>;
   /** Each model as the fit rules see it. */
   chucks: KnownChuck[];
+  /** A chuck of which nothing is known. */
+  unknown: KnownChuck;
   /** Null when the reference is empty, and a 404 when its model is unknown. */
   resolve(ref: ChuckRef | null | undefined): KnownChuck | null;
 }
@@ -39,6 +41,7 @@ function indexRegister(models: ChuckModelRow[]): Register {
     models,
     names: indexChuckNames(models),
     chucks: models.map((model) => known(model, {})),
+    unknown: known(undefined, {}),
     resolve(ref) {
       if (!ref || !chuckKey(ref)) return null;
       return known(

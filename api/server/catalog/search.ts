@@ -1,0 +1,57 @@
+import { and, like, or, type SQL } from 'drizzle-orm';
+import { newStemmer } from 'snowball-stemmers';
+import { products } from './tables';
+
+const stemmer = newStemmer('russian');
+const MAX_WORDS = 12;
+const SKIPPED = new Set(['для', 'на', 'под', 'к', 'и', 'патрон', 'патрона']);
+
+// The stemmer loses a word whose vowel drops out, and knows no shop slang.
+const SYNONYMS: [RegExp, string][] = [
+  [/^кулач/, 'кулач'],
+  [/^(сухар|т-?га[йе])/, 'сухар'],
+  [/^(болт|винт)/, 'винт'],
+  [/^(сыр|мягк)/, 'сыр'],
+  [/^(за)?кален/, 'кален'],
+  [/^кол(ьц|ец)/, 'кольц'],
+  [/^расточ/, 'расточ'],
+];
+
+/** One spelling for «М12х30», «M12*30» and «12 на 30», and for е and ё. */
+function fold(text: string): string {
+  return text
+    .toLowerCase()
+    .replaceAll('ё', 'е')
+    .replace(/(\d)\s*(?:[xх×*]|на)\s*(?=\d)/g, '$1x')
+    .replace(/(\d),(?=\d)/g, '$1.')
+    .replace(/(^|\s)[мm] ?(?=\d)/g, '$1m');
+}
+
+export function searchTextOf({
+  name,
+  sku,
+  barcodes = [],
+}: {
+  name: string;
+  sku: string;
+  barcodes?: string[];
+}): string {
+  return fold([name, sku, ...barcodes].join(' '));
+}
+
+function stemOf(word: string): string {
+  const synonym = SYNONYMS.find(([spelling]) => spelling.test(word));
+  return synonym?.[1] ?? (/^[а-я]{4,}$/.test(word) ? stemmer.stem(word) : word);
+}
+
+function holds(piece: string): SQL {
+  return like(products.searchText, `%${piece.replace(/[\\%_]/g, '\\$&')}%`);
+}
+
+/** Products whose name or article holds every word. */
+export function matchesWords(query: string): SQL | undefined {
+  const words = fold(query)
+    .split(/\s+/)
+    .filter((word) => word && !SKIPPED.has(word));
+  return and(...words.slice(0, MAX_WORDS).map((word) => or(holds(stemOf(word)), holds(word))));
+}

@@ -1,0 +1,30 @@
+import { isJaw, type Product } from '@/api/contract/products';
+import { nutFits } from '@/utils/fit/accessories';
+import { fitOf } from '@/utils/fit/jaws';
+import { pitchOf } from '@/utils/fit/mounting';
+import { availableOf } from '../catalog/stock';
+import type { ProductRow } from '../catalog/tables';
+import type { Photos } from '../platform/photos';
+import { jawOf } from './fitting';
+import type { KnownChuck, Register } from './register';
+
+function compatibleChucks(row: ProductRow, { chucks }: Register): KnownChuck[] {
+  if (row.type === 'tnut') return chucks.filter((chuck) => nutFits(row, chuck));
+  const jaw = jawOf(row);
+  return isJaw(row) ? chucks.filter((chuck) => fitOf(jaw, chuck)) : [];
+}
+
+/** A product as buyers see it, and more: the contract's schema keeps the rest of the row on the server. */
+export function presentProduct(row: ProductRow, register: Register, photos: Photos): Product {
+  const { serration, slotMm, bolt, spacingMm } = row;
+  return {
+    ...row,
+    barcode: row.barcodes[0] ?? null,
+    pitch: pitchOf(serration),
+    stockQty: availableOf(row),
+    mounting: isJaw(row) || row.type === 'tnut' ? { serration, slotMm, bolt, spacingMm } : null,
+    thread: isJaw(row) ? null : bolt,
+    compatibleModels: compatibleChucks(row, register).map(({ title }) => title),
+    photos: row.photoIds.map(photos.publicUrl),
+  };
+}
