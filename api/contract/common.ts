@@ -7,7 +7,7 @@ if (typeof document !== 'undefined') z.config({ jitless: true });
 export const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 
-export const id = z.uuid();
+export const id = z.uuid().toLowerCase();
 export const idParams = z.object({ id });
 
 /** Money is whole kopecks, VAT included. */

@@ -22,6 +22,8 @@ export const shopRoutes = {
       /** Present in the demo only. */
       demo: z.object({ managerEmail: z.string() }).nullable(),
       sellerName: z.string(),
+      sellerPhone: z.string(),
+      sellerEmail: z.string(),
       crashReportDsn: z.string().nullable(),
     }),
   }),

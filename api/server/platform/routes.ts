@@ -58,11 +58,10 @@ export function servePlatformRoutes(platform: Platform): void {
     await db.execute(sql`select 1`);
     return DONE;
   });
-  http.handle(shopRoutes.getShop, async () => ({
-    demo,
-    sellerName: (await settings.seller.get()).name,
-    crashReportDsn: config.CRASH_REPORT_DSN ?? null,
-  }));
+  http.handle(shopRoutes.getShop, async () => {
+    const { name: sellerName, phone: sellerPhone, email: sellerEmail } = await settings.seller.get();
+    return { demo, sellerName, sellerPhone, sellerEmail, crashReportDsn: config.CRASH_REPORT_DSN ?? null };
+  });
   servePhotos(platform);
   serveSettings(platform);
   jobs.schedule('forget-rate-windows', '17 * * * *', limits.forgetEnded);
