@@ -25,7 +25,11 @@ export type TaskResult = ReadPhoto | { refusal: ErrorReply };
 
 export interface Reader {
   /** Refuses with a 429 while the queue is full. */
-  read(bytes: Uint8Array, register: readonly ListedChuck[], keepsPhoto?: boolean): Promise<ReadPhoto>;
+  read(
+    bytes: Uint8Array,
+    register: readonly ListedChuck[],
+    options?: { keepsPhoto?: boolean },
+  ): Promise<ReadPhoto>;
   close(): Promise<void>;
 }
 
@@ -49,7 +53,7 @@ export function createReader(config: PlatesConfig): Reader {
   let inHand = 0;
 
   return {
-    async read(bytes, chucks, keepsPhoto = false) {
+    async read(bytes, chucks, { keepsPhoto = false } = {}) {
       if (inHand >= config.PLATE_QUEUE) {
         throw new ApiError(
           'rate_limited',
