@@ -88,6 +88,12 @@ export const orderRoutes = {
     body: newOrder,
     response: order,
   }),
+  getCheckoutTerms: route({
+    method: 'GET',
+    path: '/checkout',
+    summary: 'The days of deferred payment that the buyer has today, if any',
+    response: z.object({ deferralDays: z.int().nullable() }),
+  }),
   listOrders: route({
     method: 'GET',
     path: '/orders',

@@ -1,3 +1,4 @@
+CREATE SEQUENCE "public"."order_numbers" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1001 CACHE 1;--> statement-breakpoint
 CREATE TABLE "consents" (
 	"user_id" uuid NOT NULL,
 	"version" text NOT NULL,
@@ -219,6 +220,45 @@ CREATE TABLE "push_devices" (
 	CONSTRAINT "push_devices_sessionId_unique" UNIQUE("session_id")
 );
 --> statement-breakpoint
+CREATE TABLE "deferrals" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"days" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
+	"user_id" uuid,
+	"idempotency_key" text NOT NULL,
+	"status" text NOT NULL,
+	"buyer" jsonb NOT NULL,
+	"doc_email" text,
+	"lines" jsonb NOT NULL,
+	"points_used" integer NOT NULL,
+	"points_earned" integer DEFAULT 0 NOT NULL,
+	"delivery_method" text NOT NULL,
+	"delivery_title" text NOT NULL,
+	"delivery_kopecks" bigint,
+	"vat_rate_percent" integer,
+	"total_kopecks" bigint NOT NULL,
+	"paid_kopecks" bigint DEFAULT 0 NOT NULL,
+	"deferral_days" integer,
+	"pay_by" date,
+	"is_fit_open" boolean NOT NULL,
+	"is_reserved" boolean NOT NULL,
+	"timeline" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "orders_number_unique" UNIQUE("number"),
+	CONSTRAINT "orders_userId_idempotencyKey_unique" UNIQUE("user_id","idempotency_key")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"order_id" uuid NOT NULL,
+	"amount_kopecks" bigint NOT NULL,
+	"recorded_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "plate_scans" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -296,6 +336,9 @@ ALTER TABLE "saved_addresses" ADD CONSTRAINT "saved_addresses_user_id_users_id_f
 ALTER TABLE "notification_prefs" ADD CONSTRAINT "notification_prefs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_devices" ADD CONSTRAINT "push_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "deferrals" ADD CONSTRAINT "deferrals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_order_id_orders_id_fk" FOREIGN KEY ("order_id") REFERENCES "public"."orders"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plate_scans" ADD CONSTRAINT "plate_scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_goods" ADD CONSTRAINT "paid_goods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -315,6 +358,9 @@ CREATE INDEX "shipments_next_poll_at_index" ON "shipments" USING btree ("next_po
 CREATE UNIQUE INDEX "one_live_shipment" ON "shipments" USING btree ("order_id") WHERE "shipments"."state" in ('booking', 'unsure', 'booked');--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sent_at_index" ON "notifications" USING btree ("user_id","sent_at");--> statement-breakpoint
 CREATE INDEX "notifications_id_index" ON "notifications" USING btree ("id") WHERE "notifications"."sent_at" is null;--> statement-breakpoint
+CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint
+CREATE INDEX "orders_status_number_index" ON "orders" USING btree ("status","number");--> statement-breakpoint
+CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "plate_scans_user_id_created_at_index" ON "plate_scans" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "plate_scans_missed_index" ON "plate_scans" USING btree ("created_at") WHERE chuck_model_id is null or correction is not null;--> statement-breakpoint
 CREATE INDEX "manager_changes_subject_id_index" ON "manager_changes" USING btree ("subject","id");--> statement-breakpoint

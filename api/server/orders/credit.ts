@@ -1,0 +1,30 @@
+import { and, eq, inArray, lt } from 'drizzle-orm';
+import { ApiError } from '@/api/contract/errors';
+import type { Day } from '@/utils/moscow-time';
+import { OPEN_STATUSES } from '@/utils/orders/status';
+import type { Db } from '../platform/database';
+import { deferrals, orders } from './tables';
+
+export const isUnderpaid = lt(orders.paidKopecks, orders.totalKopecks);
+
+/** The days of deferral that the buyer has today: none while a debt is overdue. */
+export async function deferralDaysOf(db: Db, userId: string, today: Day): Promise<number | null> {
+  const [granted] = await db.select().from(deferrals).where(eq(deferrals.userId, userId));
+  if (!granted) return null;
+  const isDebt = inArray(orders.status, ['shipped', 'delivered']);
+  const overdue = await db.$count(
+    orders,
+    and(eq(orders.userId, userId), isDebt, isUnderpaid, lt(orders.payBy, today)),
+  );
+  return overdue > 0 ? null : granted.days;
+}
+
+/** Unpaid orders hold stock, so one buyer may have only so many. */
+export async function requireRoomForOrder(tx: Db, userId: string, maxUnpaid: number): Promise<void> {
+  const isOpen = inArray(orders.status, OPEN_STATUSES);
+  if ((await tx.$count(orders, and(eq(orders.userId, userId), isOpen, isUnderpaid))) < maxUnpaid) return;
+  throw new ApiError(
+    'too_many_unpaid_orders',
+    `Неоплаченных заказов уже ${maxUnpaid}. Оплатите один из них или попросите менеджера отменить лишний`,
+  );
+}

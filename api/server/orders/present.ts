@@ -1,0 +1,45 @@
+import { desc, type SQL } from 'drizzle-orm';
+import type { Order } from '@/api/contract/orders';
+import { found } from '../platform/errors';
+import { invoiceWaitsFor, isPaid, sumsOf } from './invoicing';
+import type { Parts } from './parts';
+import { orders, type OrderRow } from './tables';
+
+export async function presentOrders({ db, documents }: Parts, rows: OrderRow[]): Promise<Order[]> {
+  const issued = await documents.listFor(
+    db,
+    rows.map(({ id }) => id),
+  );
+  return rows.map((row) => ({
+    ...row,
+    ...sumsOf(row),
+    number: String(row.number),
+    createdAt: row.createdAt.toISOString(),
+    buyerName: row.buyer.name,
+    delivery: { method: row.deliveryMethod, title: row.deliveryTitle, priceKopecks: row.deliveryKopecks },
+    payment: row.deferralDays === null ? 'invoice' : 'deferred',
+    paid: isPaid(row),
+    invoiceWaitsFor: invoiceWaitsFor(row),
+    documents: issued.filter(({ orderId }) => orderId === row.id),
+  }));
+}
+
+export async function readOrder(parts: Parts, where: SQL | undefined): Promise<Order> {
+  const [order] = await presentOrders(parts, await parts.db.select().from(orders).where(where));
+  return found(order, 'Заказ не найден');
+}
+
+export async function readPage(
+  parts: Parts,
+  where: SQL | undefined,
+  { limit, offset }: { limit: number; offset: number },
+): Promise<{ items: Order[]; total: number }> {
+  const rows = await parts.db
+    .select()
+    .from(orders)
+    .where(where)
+    .orderBy(desc(orders.number))
+    .limit(limit)
+    .offset(offset);
+  return { items: await presentOrders(parts, rows), total: await parts.db.$count(orders, where) };
+}

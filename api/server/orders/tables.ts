@@ -1,0 +1,86 @@
+import {
+  bigint,
+  boolean,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgSequence,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import type { DeliveryMethod } from '@/api/contract/delivery';
+import type { OrderLine } from '@/api/contract/orders';
+import type { OrderStatus } from '@/utils/orders/status';
+import type { Invoice } from '../documents/invoice';
+import { moment, userReference, users } from '../platform/tables';
+
+export const orderNumbers = pgSequence('order_numbers', { startWith: 1001 });
+
+export interface TimelineEntry {
+  text: string;
+  at: string;
+}
+
+export const orders = pgTable(
+  'orders',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    number: integer().notNull().unique(),
+    /** Null once the buyer's account is erased. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    idempotencyKey: text().notNull(),
+    status: text().$type<OrderStatus>().notNull(),
+    buyer: jsonb().$type<Invoice['buyer']>().notNull(),
+    docEmail: text(),
+    lines: jsonb().$type<OrderLine[]>().notNull(),
+    pointsUsed: integer().notNull(),
+    pointsEarned: integer().notNull().default(0),
+    deliveryMethod: text().$type<DeliveryMethod>().notNull(),
+    deliveryTitle: text().notNull(),
+    /** Null while a manager has yet to set it. */
+    deliveryKopecks: bigint({ mode: 'number' }),
+    vatRatePercent: integer(),
+    totalKopecks: bigint({ mode: 'number' }).notNull(),
+    /** The sum of the order's payments, kept beside them under the order's lock. */
+    paidKopecks: bigint({ mode: 'number' }).notNull().default(0),
+    /** Null for prepayment. */
+    deferralDays: integer(),
+    /** Null until the invoice is issued. */
+    payBy: date(),
+    isFitOpen: boolean().notNull(),
+    /** Whether the lines are counted in the products' reserved stock. */
+    isReserved: boolean().notNull(),
+    timeline: jsonb().$type<TimelineEntry[]>().notNull(),
+    createdAt: moment().notNull(),
+  },
+  (table) => [
+    unique().on(table.userId, table.idempotencyKey),
+    index().on(table.userId, table.number),
+    index().on(table.status, table.number),
+  ],
+);
+
+export type OrderRow = typeof orders.$inferSelect;
+
+export const payments = pgTable(
+  'payments',
+  {
+    /** Chosen by the caller, so that a repeated request records nothing twice. */
+    id: uuid().primaryKey(),
+    orderId: uuid()
+      .notNull()
+      .references(() => orders.id),
+    /** Negative for a refund. */
+    amountKopecks: bigint({ mode: 'number' }).notNull(),
+    recordedAt: moment().notNull(),
+  },
+  (table) => [index().on(table.orderId)],
+);
+
+export const deferrals = pgTable('deferrals', {
+  userId: userReference().primaryKey(),
+  days: integer().notNull(),
+});
