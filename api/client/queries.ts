@@ -1,0 +1,88 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { keepPreviousData, QueryClient, useMutation, useQuery } from '@tanstack/react-query';
+import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import type { Route, RouteInput, RouteOutput } from '@/api/contract/route';
+import { DAY_MS } from '@/utils/moscow-time';
+import { call, useSession } from './session';
+import { useIsOnline, type CallInput } from './transport';
+
+const KEPT_MS = 7 * DAY_MS;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // A failure is shown at once, with a button to retry.
+    queries: { networkMode: 'always', retry: false, staleTime: 5000 },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries' }),
+  maxAge: KEPT_MS,
+  dehydrateOptions: {
+    shouldDehydrateQuery: ({ meta, state }) => meta?.offline === true && state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+  hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_MS } } },
+};
+
+/** Query options that keep the reply on the device, to be read with no network. */
+export const KEPT_OFFLINE = { meta: { offline: true }, gcTime: KEPT_MS };
+
+useSession.subscribe(({ account }, { account: before }) => {
+  if (!before || before.id === account?.id) return;
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[2] === before.id });
+  queryClient.getMutationCache().clear();
+});
+
+useIsOnline.subscribe((isOnline) => {
+  if (isOnline) void queryClient.refetchQueries({ type: 'active' }, { cancelRefetch: false });
+});
+
+/** A private route's key names its user, so one account never reads another's cache. */
+export function routeKey(route: Route, input: object = {}): unknown[] {
+  return [route.path, input, route.access === 'public' ? null : useSession.getState().account?.id];
+}
+
+export async function invalidate(...routes: Route[]): Promise<void> {
+  await Promise.all(routes.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
+}
+
+interface QueryOptions {
+  enabled?: boolean;
+  /** Keep the reply on the device. */
+  offline?: boolean;
+  /** Show the last reply while the one for new input loads. */
+  keepPrevious?: boolean;
+  refetchInterval?: number | false;
+}
+
+/** Reads a route. A private one waits for a session. */
+export function useRouteQuery<R extends Route>(
+  route: R,
+  input: Partial<RouteInput<R>> = {},
+  { enabled = true, offline, keepPrevious, refetchInterval }: QueryOptions = {},
+): UseQueryResult<RouteOutput<R>> {
+  const accountId = useSession(({ account }) => account?.id);
+  return useQuery<RouteOutput<R>>({
+    queryKey: routeKey(route, input),
+    queryFn: ({ signal }) => call(route, { ...input, signal }),
+    enabled: enabled && (route.access === 'public' || accountId !== undefined),
+    refetchInterval,
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+    ...(offline && KEPT_OFFLINE),
+  });
+}
+
+/** Calls a route on demand, and then reads again the routes that it `changes`. */
+export function useRouteMutation<R extends Route>(
+  route: R,
+  changes: Route[] = [],
+): UseMutationResult<RouteOutput<R>, Error, CallInput<R>> {
+  return useMutation({
+    mutationFn: (input: CallInput<R>) => call(route, input),
+    onSuccess: () => invalidate(...changes),
+  });
+}

@@ -1,0 +1,110 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { account as accountSchema, accountRoutes, type Account, type Session } from '@/api/contract/accounts';
+import { ApiError } from '@/api/contract/errors';
+import type { Route, RouteOutput } from '@/api/contract/route';
+import { tokenStore } from './token-store';
+import { send, type CallInput } from './transport';
+
+export interface SessionState {
+  /** False until the session of the last launch has been looked for. */
+  isReady: boolean;
+  account: Account | null;
+}
+
+// Kept so that the app opens as its user when there is no network. It holds no token.
+const ACCOUNT_KEY = 'account';
+
+export const useSession = create<SessionState>(() => ({ isReady: false, account: null }));
+
+let accessToken: string | undefined;
+let refreshing: Promise<void> | undefined;
+/** Grows at each sign-in and sign-out, so that a late reply can tell that its session is over. */
+let epoch = 0;
+
+const sessionOver = (): ApiError => new ApiError('unauthorized', 'Войдите, чтобы продолжить');
+const isUnauthorized = (error: unknown): boolean =>
+  error instanceof ApiError && error.code === 'unauthorized';
+
+async function keep(session: Session | null): Promise<void> {
+  accessToken = session?.accessToken;
+  useSession.setState({ isReady: true, account: session?.account ?? null });
+  await Promise.all([
+    tokenStore.write(session?.refreshToken),
+    session
+      ? AsyncStorage.setItem(ACCOUNT_KEY, JSON.stringify(session.account))
+      : AsyncStorage.removeItem(ACCOUNT_KEY),
+  ]);
+}
+
+function switchTo(session: Session | null): Promise<void> {
+  epoch += 1;
+  refreshing = undefined;
+  return keep(session);
+}
+
+async function rotate(startedIn: number): Promise<void> {
+  try {
+    const session = await send(accountRoutes.refresh, { body: { refreshToken: await tokenStore.read() } });
+    if (epoch === startedIn) await keep(session);
+  } catch (error) {
+    // Only a refusal ends the session: a lost connection does not.
+    if (isUnauthorized(error) && epoch === startedIn) await switchTo(null);
+    throw error;
+  } finally {
+    if (epoch === startedIn) refreshing = undefined;
+  }
+}
+
+/** A refresh token works once, so all who need a refresh share one. */
+function refresh(): Promise<void> {
+  return (refreshing ??= rotate(epoch));
+}
+
+/** Calls a route as the signed-in user. Rejects with an ApiError or a NoAnswerError. */
+export async function call<R extends Route>(route: R, input: CallInput<R> = {}): Promise<RouteOutput<R>> {
+  if (route.access === 'public') return send(route, input);
+  const startedIn = epoch;
+  async function attempt(): Promise<RouteOutput<R>> {
+    if (epoch !== startedIn) throw sessionOver();
+    const reply = await send(route, input, accessToken);
+    if (epoch !== startedIn) throw sessionOver();
+    return reply;
+  }
+
+  if (!accessToken) await refresh();
+  const used = accessToken;
+  try {
+    return await attempt();
+  } catch (error) {
+    if (!isUnauthorized(error) || epoch !== startedIn) throw error;
+    if (accessToken === used) await refresh();
+    return attempt();
+  }
+}
+
+export async function restoreSession(): Promise<void> {
+  const { data: account } = accountSchema.safeParse(
+    JSON.parse((await AsyncStorage.getItem(ACCOUNT_KEY)) ?? 'null'),
+  );
+  if (account) useSession.setState({ isReady: true, account });
+  // Without a network the stored account stands, and the next call refreshes.
+  await refresh().catch(() => useSession.setState({ isReady: true }));
+}
+
+export async function signIn(email: string, code: string): Promise<void> {
+  await switchTo(
+    await send(accountRoutes.verifyCode, { body: { email, code, transport: tokenStore.transport } }),
+  );
+}
+
+/** Needs the server: only it can end the session and clear the website's cookie. */
+export async function signOut(): Promise<void> {
+  await send(accountRoutes.signOut, { body: { refreshToken: await tokenStore.read() } });
+  await switchTo(null);
+}
+
+export async function eraseAccount(): Promise<void> {
+  await call(accountRoutes.eraseAccount);
+  await switchTo(null);
+}
