@@ -1,19 +1,31 @@
 import { z } from 'zod';
-import { done, email, id, idParams, kopecks, pageOf, pageQuery } from './common';
+import { ORDER_TASKS } from '@/utils/orders/tasks';
+import { done, email, id, idParams, kopecks, pageOf, pageQuery, queryFlag } from './common';
 import { order, orderStatus } from './orders';
 import { route } from './route';
 
+export const officeOrder = order.extend({
+  buyer: z.object({ inn: z.string(), kpp: z.string().nullable(), legalAddress: z.string() }),
+  docEmail: z.string().nullable(),
+  task: z.enum(ORDER_TASKS).nullable(),
+});
+export type OfficeOrder = z.infer<typeof officeOrder>;
+
 const MAX_KOPECKS = 1e13;
-const onOrder = { access: 'manager', method: 'POST', params: idParams, response: order } as const;
+const onOrder = { access: 'manager', method: 'POST', params: idParams, response: officeOrder } as const;
 
 export const officeOrderRoutes = {
   listOrders: route({
     method: 'GET',
     path: '/office/orders',
-    summary: 'All orders, newest first',
+    summary: 'Orders, newest first. `waiting` keeps those that wait for a manager',
     access: 'manager',
-    query: pageQuery.extend({ status: orderStatus.optional() }),
-    response: pageOf(order),
+    query: pageQuery.extend({
+      status: orderStatus.optional(),
+      waiting: queryFlag.optional(),
+      number: z.coerce.number<number>().int().min(1).max(2e9).optional(),
+    }),
+    response: pageOf(officeOrder),
   }),
   getOrder: route({ ...onOrder, method: 'GET', path: '/office/orders/:id', summary: 'Any order' }),
   moveOrder: route({
@@ -39,6 +51,12 @@ export const officeOrderRoutes = {
       fitChecked: z.literal(true).optional(),
       deliveryKopecks: kopecks.max(MAX_KOPECKS).optional(),
     }),
+  }),
+  settleUndelivered: route({
+    ...onOrder,
+    path: '/office/orders/:id/undelivered',
+    summary: 'Send a lost or returned order again, or close it as returned',
+    body: z.object({ action: z.enum(['resend', 'close']) }),
   }),
   grantDeferral: route({
     method: 'PUT',

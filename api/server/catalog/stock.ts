@@ -23,7 +23,7 @@ export async function lockProducts(tx: Db, lines: readonly Quantity[]): Promise<
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-const MOVES = { reserve: [1, 0], release: [-1, 0], ship: [-1, -1] } as const;
+const MOVES = { reserve: [1, 0], release: [-1, 0], ship: [-1, -1], restock: [0, 1] } as const;
 
 /** The caller holds `lockProducts`. One product may stand on several lines. */
 export async function moveStock(tx: Db, move: keyof typeof MOVES, lines: readonly Quantity[]): Promise<void> {

@@ -246,6 +246,8 @@ CREATE TABLE "orders" (
 	"pay_by" date,
 	"is_fit_open" boolean NOT NULL,
 	"is_reserved" boolean NOT NULL,
+	"shipment_prompt" text,
+	"task" text,
 	"timeline" jsonb NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "orders_number_unique" UNIQUE("number"),
@@ -360,6 +362,7 @@ CREATE INDEX "notifications_user_id_sent_at_index" ON "notifications" USING btre
 CREATE INDEX "notifications_id_index" ON "notifications" USING btree ("id") WHERE "notifications"."sent_at" is null;--> statement-breakpoint
 CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "orders_status_number_index" ON "orders" USING btree ("status","number");--> statement-breakpoint
+CREATE INDEX "orders_with_task" ON "orders" USING btree ("number") WHERE "orders"."task" is not null;--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "plate_scans_user_id_created_at_index" ON "plate_scans" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "plate_scans_missed_index" ON "plate_scans" USING btree ("created_at") WHERE chuck_model_id is null or correction is not null;--> statement-breakpoint

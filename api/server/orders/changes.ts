@@ -10,6 +10,7 @@ import { requireStock } from './checkout';
 import { isPaid, mayLeave, noted, sumsOf } from './invoicing';
 import type { Parts } from './parts';
 import { orders, payments, type OrderRow } from './tables';
+import { taskOf } from './tasks';
 
 /** Locks the buyer and then the order, as checkout does, so that the two never wait for each other. */
 export async function lockOrder(tx: Db, id: string): Promise<OrderRow> {
@@ -23,14 +24,15 @@ export async function lockOrder(tx: Db, id: string): Promise<OrderRow> {
 
 /** Stores a changed order, and settles all that follows from its status and payments. */
 export async function saveOrder(tx: Db, { points, delivery }: Parts, changed: OrderRow): Promise<OrderRow> {
-  const order = { ...changed };
+  const order = { ...changed, task: taskOf(changed) };
   const { id: orderId, userId, status } = order;
   if (userId) {
-    const counts = isPaid(order) && status !== 'cancelled';
+    const isUndone = status === 'cancelled' || status === 'returned';
+    const counts = isPaid(order) && !isUndone;
     const goods = { userId, orderId, goodsKopecks: counts ? sumsOf(order).goodsKopecks : 0 };
     await points.countPaid(tx, goods);
     if (counts && status === 'delivered') order.pointsEarned = await points.earn(tx, goods);
-    if (status === 'cancelled') await points.revert(tx, goods);
+    if (isUndone) await points.revert(tx, goods);
   } else if (!OPEN_STATUSES.includes(status)) {
     order.docEmail = null;
     await delivery.eraseContacts(tx, [orderId]);
@@ -78,6 +80,9 @@ export async function moveOrder(
   }
   if (status === 'cancelled' && (await parts.delivery.hasActiveShipment(tx, order.id))) {
     throw new ApiError('conflict', 'Сначала отмените заявку у перевозчика');
+  }
+  if (status === 'delivered' && (order.shipmentPrompt === 'lost' || order.shipmentPrompt === 'returned')) {
+    throw new ApiError('conflict', 'Груз не дошёл до покупателя. Отправьте заказ заново или закройте его');
   }
   let moved = order;
   if (status === 'cancelled') moved = await releaseStock(tx, order);

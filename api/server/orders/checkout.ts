@@ -15,6 +15,7 @@ import { deferralDaysOf, requireRoomForOrder } from './credit';
 import { invoiceIfReady, readTerms } from './invoicing';
 import type { Parts } from './parts';
 import { orders, type OrderRow } from './tables';
+import { taskOf } from './tasks';
 
 type Request = z.output<typeof newOrder>;
 
@@ -123,6 +124,8 @@ export async function placeOrder(
       // The buyer's tick vouches for a `check`. A part that the rules reject always goes to a manager.
       isFitOpen: lines.some(({ fit }) => fit === 'none' || (fit === 'check' && !request.fitCompared)),
       isReserved: true,
+      shipmentPrompt: null,
+      task: null,
       timeline: [{ text: 'Заказ создан', at: now.toISOString() }],
       createdAt: now,
     };
@@ -131,7 +134,7 @@ export async function placeOrder(
     await delivery.keep(tx, draft.id, shipping);
     await cart.clear(tx, userId);
     const order = await invoiceIfReady(tx, parts, draft, terms);
-    await tx.insert(orders).values(order);
+    await tx.insert(orders).values({ ...order, task: taskOf(order) });
     return order;
   });
 }

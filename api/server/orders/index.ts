@@ -5,6 +5,7 @@ import { onlyRow } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { placeOrder } from './checkout';
 import { deferralDaysOf } from './credit';
+import { serveOrderDelivery } from './delivery';
 import { serveOffice } from './office-routes';
 import type { Below } from './parts';
 import { presentOrders, readOrder, readPage } from './present';
@@ -29,5 +30,6 @@ export async function registerOrders(platform: Platform, below: Below): Promise<
     readOrder(parts, and(eq(orders.id, params.id), eq(orders.userId, user.id))),
   );
   serveOffice(parts);
+  serveOrderDelivery(parts);
   scheduleUpkeep(parts);
 }

@@ -1,8 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { DONE } from '@/api/contract/common';
 import { ApiError } from '@/api/contract/errors';
-import { officeOrderRoutes } from '@/api/contract/office-orders';
-import type { Order } from '@/api/contract/orders';
+import { officeOrderRoutes, type OfficeOrder } from '@/api/contract/office-orders';
 import { formatMoney } from '@/utils/money';
 import { recordChange } from '../platform/changes';
 import { onlyRow, type Db } from '../platform/database';
@@ -10,6 +9,7 @@ import { found } from '../platform/errors';
 import type { User } from '../platform/http';
 import { users } from '../platform/tables';
 import { lockOrder, moveOrder, recordPayment, saveOrder } from './changes';
+import { settleUndelivered } from './delivery/undelivered';
 import { invoiceIfReady, noted, readTerms, sumsOf } from './invoicing';
 import type { Parts } from './parts';
 import { presentOrders, readOrder, readPage } from './present';
@@ -23,7 +23,7 @@ export function serveOffice(parts: Parts): void {
     id: string,
     manager: User,
     apply: (tx: Db, order: OrderRow) => Promise<OrderRow>,
-  ): Promise<Order> {
+  ): Promise<OfficeOrder> {
     const saved = await db.transaction(async (tx) => {
       const before = await lockOrder(tx, id);
       const after = await saveOrder(tx, parts, await apply(tx, before));
@@ -34,12 +34,20 @@ export function serveOffice(parts: Parts): void {
     return onlyRow(await presentOrders(parts, [saved]));
   }
 
-  http.handle(officeOrderRoutes.listOrders, ({ query }) =>
-    readPage(parts, query.status && eq(orders.status, query.status), query),
-  );
+  http.handle(officeOrderRoutes.listOrders, ({ query: { status, waiting, number, ...page } }) => {
+    const where = and(
+      status && eq(orders.status, status),
+      waiting ? isNotNull(orders.task) : undefined,
+      number ? eq(orders.number, number) : undefined,
+    );
+    return readPage(parts, where, page);
+  });
   http.handle(officeOrderRoutes.getOrder, ({ params }) => readOrder(parts, eq(orders.id, params.id)));
   http.handle(officeOrderRoutes.moveOrder, ({ params, body, user }) =>
     change(params.id, user, (tx, order) => moveOrder(tx, parts, order, body.status)),
+  );
+  http.handle(officeOrderRoutes.settleUndelivered, ({ params, body, user }) =>
+    change(params.id, user, (tx, order) => settleUndelivered(tx, parts, order, body.action)),
   );
   http.handle(officeOrderRoutes.recordPayment, ({ params, body, user }) =>
     change(params.id, user, (tx, order) => recordPayment(tx, order, body, clock.now())),

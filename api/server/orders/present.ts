@@ -1,11 +1,12 @@
 import { desc, type SQL } from 'drizzle-orm';
-import type { Order } from '@/api/contract/orders';
+import type { OfficeOrder } from '@/api/contract/office-orders';
 import { found } from '../platform/errors';
 import { invoiceWaitsFor, isPaid, sumsOf } from './invoicing';
 import type { Parts } from './parts';
 import { orders, type OrderRow } from './tables';
 
-export async function presentOrders({ db, documents }: Parts, rows: OrderRow[]): Promise<Order[]> {
+/** A buyer's routes keep only the fields of their own schema. */
+export async function presentOrders({ db, documents }: Parts, rows: OrderRow[]): Promise<OfficeOrder[]> {
   const issued = await documents.listFor(
     db,
     rows.map(({ id }) => id),
@@ -24,7 +25,7 @@ export async function presentOrders({ db, documents }: Parts, rows: OrderRow[]):
   }));
 }
 
-export async function readOrder(parts: Parts, where: SQL | undefined): Promise<Order> {
+export async function readOrder(parts: Parts, where: SQL | undefined): Promise<OfficeOrder> {
   const [order] = await presentOrders(parts, await parts.db.select().from(orders).where(where));
   return found(order, 'Заказ не найден');
 }
@@ -33,7 +34,7 @@ export async function readPage(
   parts: Parts,
   where: SQL | undefined,
   { limit, offset }: { limit: number; offset: number },
-): Promise<{ items: Order[]; total: number }> {
+): Promise<{ items: OfficeOrder[]; total: number }> {
   const rows = await parts.db
     .select()
     .from(orders)

@@ -1,3 +1,4 @@
+import { isNotNull } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -14,6 +15,8 @@ import {
 import type { DeliveryMethod } from '@/api/contract/delivery';
 import type { OrderLine } from '@/api/contract/orders';
 import type { OrderStatus } from '@/utils/orders/status';
+import type { OrderTask } from '@/utils/orders/tasks';
+import type { ShipmentPrompt } from '../delivery/shipment-state';
 import type { Invoice } from '../documents/invoice';
 import { moment, userReference, users } from '../platform/tables';
 
@@ -53,6 +56,9 @@ export const orders = pgTable(
     isFitOpen: boolean().notNull(),
     /** Whether the lines are counted in the products' reserved stock. */
     isReserved: boolean().notNull(),
+    shipmentPrompt: text().$type<ShipmentPrompt>(),
+    /** Written by `taskOf`, so that the office can list what waits for a manager. */
+    task: text().$type<OrderTask>(),
     timeline: jsonb().$type<TimelineEntry[]>().notNull(),
     createdAt: moment().notNull(),
   },
@@ -60,6 +66,7 @@ export const orders = pgTable(
     unique().on(table.userId, table.idempotencyKey),
     index().on(table.userId, table.number),
     index().on(table.status, table.number),
+    index('orders_with_task').on(table.number).where(isNotNull(table.task)),
   ],
 );
 
