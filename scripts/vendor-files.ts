@@ -1,10 +1,15 @@
 import { cpSync } from 'node:fs';
+import { buildSync } from 'esbuild';
 
-/** Files of packages that the website serves itself, where the packages would use a CDN. */
-const VENDOR_FILES = {
-  'public/vendor/zxing_reader.wasm': 'node_modules/zxing-wasm/dist/reader/zxing_reader.wasm',
-};
-
+/** Puts pdf.js into public/vendor, so that the document viewer needs no CDN. */
 export function copyVendorFiles(): void {
-  for (const [target, source] of Object.entries(VENDOR_FILES)) cpSync(source, target);
+  cpSync('node_modules/pdfjs-dist/legacy/build/pdf.worker.min.mjs', 'public/vendor/pdf.worker.mjs');
+  buildSync({
+    entryPoints: ['components/orders/pdf/viewer-page.ts'],
+    outdir: 'public/vendor',
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    logLevel: 'error',
+  });
 }
