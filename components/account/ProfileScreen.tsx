@@ -1,0 +1,55 @@
+import { useMutation } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { eraseAccount, signOut, useSession } from '@/api/client/session';
+import { useShop } from '@/api/client/shop';
+import { Button, confirm, ErrorNotice, List, ListRow, Screen, Stack, Text } from '../ui';
+import { LegalLinks } from './LegalScreen';
+import { RequireAccount } from './RequireAccount';
+
+const ERASURE = {
+  title: 'Удалить аккаунт?',
+  message:
+    'Реквизиты, корзина, снимки и баллы будут стёрты навсегда. Заказы останутся у продавца как бухгалтерские записи, без связи с вами.',
+  confirmLabel: 'Удалить навсегда',
+  danger: true,
+};
+
+export function ProfileScreen(): ReactNode {
+  const email = useSession(({ account }) => account?.email);
+  const isDemo = Boolean(useShop().data?.demo);
+  const leave = useMutation({ mutationFn: signOut });
+  const erase = useMutation({ mutationFn: eraseAccount });
+  return (
+    <RequireAccount title="Профиль" reason="В профиле хранятся заказы, счета и реквизиты.">
+      <Screen title="Профиль" banner={<Text color="onChromeMuted">{email}</Text>}>
+        <List>
+          <ListRow icon="box" title="Заказы" onPress={() => router.push('/orders')} />
+          <ListRow icon="company" title="Реквизиты" onPress={() => router.push('/companies')} />
+          {isDemo && <ListRow icon="mail" title="Почта демо" onPress={() => router.push('/mailbox')} />}
+        </List>
+        <LegalLinks />
+        <Stack>
+          <ErrorNotice error={leave.error ?? erase.error} />
+          <Button
+            variant="secondary"
+            icon="signOut"
+            label="Выйти"
+            loading={leave.isPending}
+            onPress={leave.mutate}
+          />
+          <Button
+            variant="danger"
+            label="Удалить аккаунт"
+            loading={erase.isPending}
+            onPress={async () => (await confirm(ERASURE)) && erase.mutate()}
+          />
+          <Text variant="caption" color="muted" align="center">
+            Версия {Constants.expoConfig?.version}
+          </Text>
+        </Stack>
+      </Screen>
+    </RequireAccount>
+  );
+}
