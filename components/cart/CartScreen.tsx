@@ -1,0 +1,104 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useCart } from '@/api/client/cart';
+import { useRouteQuery } from '@/api/client/queries';
+import { useIsOnline } from '@/api/client/transport';
+import type { CartLineView } from '@/api/contract/cart';
+import { pointsRoutes } from '@/api/contract/points';
+import { unitOf } from '@/api/contract/products';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  IconButton,
+  List,
+  QueryState,
+  Row,
+  Screen,
+  Stack,
+  Text,
+  Touchable,
+} from '@/components/ui';
+import { chuckKey } from '@/utils/fit/chuck';
+import { formatMoney } from '@/utils/money';
+import { KOPECKS_PER_POINT, maxPoints } from '@/utils/points';
+import { changeLine, LineStepper } from './AddToCart';
+import { LineFit } from './LineFit';
+import { PointsField } from './PointsField';
+import { Total } from './Total';
+
+function Line({ line }: { line: CartLineView }): ReactNode {
+  const { product, qty, chuck } = line;
+  const open = (): void => router.push({ pathname: '/products/[id]', params: { ...chuck, id: product.id } });
+  return (
+    <Stack padding="lg" gap="sm">
+      <Touchable onPress={open}>
+        <Text variant="strong">{product.name}</Text>
+        <Text variant="small" color="muted">
+          {product.sku} · {formatMoney(product.priceKopecks)} за {unitOf(product)}.
+        </Text>
+      </Touchable>
+      <LineFit fit={product.fit} chuckTitle={line.chuckTitle} />
+      {qty > product.stockQty && <Badge tone="danger" label={`На складе осталось ${product.stockQty}`} />}
+      <Row wrap>
+        <LineStepper line={line} min={1} />
+        <IconButton
+          icon="trash"
+          color="muted"
+          label={`Убрать: ${product.name}`}
+          onPress={() => changeLine(line, 0)}
+        />
+        <Text variant="strong" align="right" style={{ flexGrow: 1 }}>
+          {formatMoney(product.priceKopecks * qty)}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+export default function CartScreen(): ReactNode {
+  const cart = useCart();
+  const isOnline = useIsOnline();
+  const [wanted, setWanted] = useState(0);
+  const subtotal = cart.data?.subtotalKopecks ?? 0;
+  const max = maxPoints(subtotal, useRouteQuery(pointsRoutes.getPoints).data?.balance ?? 0);
+  const points = Math.min(wanted, max);
+
+  const footer = !!cart.data?.lines.length && (
+    <>
+      <Total label="Итого, без доставки" kopecks={subtotal - points * KOPECKS_PER_POINT} />
+      <Button
+        label="Оформить заказ"
+        disabled={!isOnline}
+        onPress={() => router.push({ pathname: '/checkout', params: { points } })}
+      />
+    </>
+  );
+  return (
+    <Screen title="Корзина" footer={footer}>
+      <QueryState query={cart}>
+        {({ lines }) =>
+          lines.length === 0 ? (
+            <EmptyState
+              icon="cart"
+              title="Корзина пуста"
+              message="Сфотографируйте патрон, и мы покажем кулачки, которые к нему подходят."
+              action={{
+                label: 'Сфотографировать патрон',
+                icon: 'camera',
+                onPress: () => router.push('/scan/plate'),
+              }}
+            />
+          ) : (
+            <List>
+              {lines.map((line) => (
+                <Line key={line.productId + chuckKey(line.chuck)} line={line} />
+              ))}
+            </List>
+          )
+        }
+      </QueryState>
+      {max > 0 && <PointsField points={points} max={max} onChange={setWanted} />}
+    </Screen>
+  );
+}
