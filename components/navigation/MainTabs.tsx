@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useCart } from '@/api/client/cart';
 import { Icon, size, space, Text, Touchable, useColors, useIsWide, type IconName } from '../ui';
 
 type BarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
@@ -13,26 +14,40 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'profile', title: 'Профиль', icon: 'profile' },
 ];
 
-function TabBar({ state, navigation, insets }: BarProps): ReactNode {
-  const { chrome } = useColors();
+function TabBar({ state, navigateToTab, insets }: BarProps): ReactNode {
+  const { chrome, accent } = useColors();
   const isWide = useIsWide();
+  const lineCount = useCart().data?.lines.length ?? 0;
   return (
     <View
       role="tablist"
       style={[isWide ? styles.rail : styles.bar, { backgroundColor: chrome, paddingBottom: insets.bottom }]}
     >
       {TABS.map(({ name, title, icon }) => {
-        const isCurrent = state.routes[state.index]?.name === name;
+        const route = state.routes.find((one) => one.name === name);
+        const isCurrent = route === state.routes[state.index];
         const color = isCurrent ? 'accent' : 'onChromeMuted';
         return (
           <Touchable
             key={name}
             role="tab"
             aria-selected={isCurrent}
-            onPress={() => navigation.navigate(name)}
+            onPress={() => route && navigateToTab(route.key)}
             style={isWide ? styles.railTab : styles.barTab}
           >
-            <Icon name={icon} color={color} />
+            <View>
+              <Icon name={icon} color={color} />
+              {name === 'cart' && lineCount > 0 && (
+                <Text
+                  variant="caption"
+                  color="onAccent"
+                  align="center"
+                  style={[styles.count, { backgroundColor: accent }]}
+                >
+                  {lineCount}
+                </Text>
+              )}
+            </View>
             <Text
               variant={isWide ? 'strong' : 'caption'}
               color={color}
@@ -62,6 +77,13 @@ export function MainTabs(): ReactNode {
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row' },
   barTab: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  count: {
+    position: 'absolute',
+    top: -space.xs,
+    left: space.lg,
+    minWidth: space.lg,
+    borderRadius: size.radius,
+  },
   rail: { width: 4 * size.target, paddingTop: space.xs },
   railTab: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.xl },
 });

@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { useKit } from '@/api/client/products';
+import { unitOf, type Kit, type Product } from '@/api/contract/products';
+import type { ChuckRef } from '@/utils/fit/chuck';
+import { formatMoney, sum } from '@/utils/money';
+import { askManager } from '../account/ContactScreen';
+import { addWithToast } from '../cart/add-with-toast';
+import { FitBadge } from '../catalog/FitNotice';
+import { StockBadge } from '../catalog/ProductRow';
+import { TYPE_TITLES } from '../catalog/wording';
+import { Button, Checkbox, Divider, Notice, QueryState, Row, space, Stack, Text } from '../ui';
+
+interface Props {
+  chuck: ChuckRef;
+  jaw: Product;
+}
+
+function Parts({ chuck, jaw, kit }: Props & { kit: Kit }): ReactNode {
+  const [ticks, setTicks] = useState<Record<string, boolean>>({});
+  const lines = [{ product: jaw, qty: 1, why: '', isOptional: false }, ...kit.lines].map((line) => ({
+    ...line,
+    isTicked: ticks[line.product.id] ?? (!line.isOptional && line.product.stockQty >= line.qty),
+  }));
+  const chosen = lines.filter((line) => line.isTicked);
+  const total = sum(chosen.map(({ product, qty }) => product.priceKopecks * qty));
+  return (
+    <Stack gap="sm">
+      <Text variant="small" color="muted">
+        Снимите отметку с того, что у вас уже есть.
+      </Text>
+      {lines.map(({ product, qty, why, isOptional, isTicked }) => (
+        <Stack key={product.id} gap="sm">
+          <Checkbox
+            label={product.name}
+            description={isOptional ? `По желанию. ${why}` : why}
+            checked={isTicked}
+            onChange={(checked) => setTicks({ ...ticks, [product.id]: checked })}
+          />
+          <Row wrap justify="space-between" style={{ paddingLeft: space.xl + space.md }}>
+            <Text variant="smallStrong">
+              {qty} {unitOf(product)}. × {formatMoney(product.priceKopecks)}
+            </Text>
+            {product.stockQty < qty ? <StockBadge product={product} /> : <FitBadge fit={product.fit} />}
+          </Row>
+          <Divider />
+        </Stack>
+      ))}
+      {kit.missing.length > 0 && (
+        <Notice
+          tone="warning"
+          title="Комплект неполный"
+          message={kit.missing.map(({ type, reason }) => `${TYPE_TITLES[type]}: ${reason}.`).join('\n')}
+        >
+          <Button
+            variant="link"
+            icon="chat"
+            label="Спросить менеджера"
+            onPress={() => askManager(`Нужен крепёж к кулачкам ${jaw.sku}. Мой патрон: `)}
+          />
+        </Notice>
+      )}
+      <Button
+        variant="secondary"
+        icon="cart"
+        label={`Комплект в корзину · ${formatMoney(total)}`}
+        disabled={chosen.length === 0}
+        onPress={() => addWithToast(chosen.map(({ product, qty }) => ({ product, qty, chuck })))}
+      />
+    </Stack>
+  );
+}
+
+/** A set of jaws with the nuts, screws and boring ring that are right for it on this chuck. */
+export function KitPanel({ chuck, jaw }: Props): ReactNode {
+  return (
+    <QueryState query={useKit(jaw.id, chuck)}>
+      {(kit) => <Parts chuck={chuck} jaw={jaw} kit={kit} />}
+    </QueryState>
+  );
+}
