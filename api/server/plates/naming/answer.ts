@@ -38,11 +38,13 @@ export function nameLikeness(phrase: Phrase, lexicon: Lexicon): number {
 export function nameAsRead(
   sightings: Sighting[],
   lexicon: Lexicon,
-): { text: string; weight: number } | undefined {
+): { text: string; weight: number; like: number } | undefined {
   const weights = tally(sightings, ({ phrases }) => phrases.map(({ key }) => key));
   const named = sightings
     .filter(({ weight }) => weight > 0.2)
-    .flatMap(({ phrases }) => phrases.filter(({ text }) => /\d/.test(text)))
+    .flatMap(({ phrases }) =>
+      phrases.filter(({ text, isLabelled }) => /\d/.test(text) && (isLabelled || /\D/.test(text))),
+    )
     .map((phrase) => ({ ...phrase, weight: weights.get(phrase.key)!, like: nameLikeness(phrase, lexicon) }))
     .filter(({ like }) => like >= NEAR);
   const rank = ({ like, weight, isAlone }: (typeof named)[number]): number =>

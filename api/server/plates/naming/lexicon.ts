@@ -29,7 +29,9 @@ const SOVIET_MARK = /CCCP|[FTRI][O0]CT ?\d/;
 
 /** Matches a word with one letter wrong or lost. The last must be right, or a name's first could pass for it. */
 function withOneFault(word: string): RegExp {
-  const faults = [...word.slice(0, -1)].map((_, at) => `${word.slice(0, at)}.{0,2}?${word.slice(at + 1)}`);
+  const faults = [...word.slice(0, -1)].map(
+    (_, at) => `${word.slice(0, at)}${at > 0 ? '.{0,2}?' : '.?'}${word.slice(at + 1)}`,
+  );
   // After an inlaid letter the line may be found to begin anew.
   return new RegExp([word, ...faults.map((fault) => `\\b${fault}`), `^.?${word.slice(2)}`].join('|'));
 }
@@ -37,8 +39,9 @@ function withOneFault(word: string): RegExp {
 export function createLexicon(register: readonly ListedChuck[]): Lexicon {
   const names = indexChuckNames(register);
   const brandWords = [...new Set(register.map(({ brand }) => brand))].flatMap((brand) => {
-    const parts = toLatin(brand).split('-');
-    return parts.map((part) => ({ brand, word: part.replace(/[^A-Z0-9]/g, '') }));
+    // A logo may stack the halves of a name such as AutoStrong.
+    const parts = [...toLatin(brand).split('-'), ...(brand.match(/(?<=[a-z])[A-Z][a-z]{4,}/g) ?? [])];
+    return parts.map((part) => ({ brand, word: part.toUpperCase().replace(/[^A-Z0-9]/g, '') }));
   });
   const familyWords = register.flatMap(({ model }) => toLatin(model).match(/\b[A-Z]{4,}\b/g) ?? []);
   const labels = new Set([...NAME_LABELS, ...OTHER_LABELS, ...brandWords.map(({ word }) => word)]);

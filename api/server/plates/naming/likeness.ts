@@ -26,9 +26,8 @@ export function holdsWord(text: string, word: string): boolean {
 }
 
 /**
- * How strongly reading `seen` speaks against the name `key`. Another digit makes another model, and counts
- * most, since the recogniser is overconfident.
- * A lost sign, or a letter for a digit, is what a poor reading of the same name gives.
+ * How strongly reading `seen` speaks against the name `key`. Another digit, or one more, makes another
+ * model. A lost sign, or a letter for a digit, is what a poor reading of the same name gives.
  */
 export function rivalry(key: string, seen: string): number {
   if (seen === key || Math.abs(seen.length - key.length) > 1 || editDistance(key, seen) > 1) return 0;
@@ -37,5 +36,5 @@ export function rivalry(key: string, seen: string): number {
   const isDigit = /\d/.test(seen[at]!);
   if (seen.length > key.length) return isDigit ? 0.8 : 0.4;
   if (isDigit !== /\d/.test(key[at]!)) return 0.1;
-  return isDigit ? 2.5 : 0.5;
+  return isDigit ? 1.2 : 0.4;
 }

@@ -8,7 +8,7 @@ export interface Assembly {
   key: string;
   /** That of the weakest piece. */
   weight: number;
-  pieces: string[];
+  pieces: { key: string; support: number }[];
 }
 
 const MIN_WEIGHT = 0.2;
@@ -28,14 +28,15 @@ export function assemble(sightings: Sighting[], lexicon: Lexicon): Assembly[] {
 
   function cover(spelling: Spelling<ListedChuck>, from: number): Omit<Assembly, 'entry' | 'key'> {
     const rest = spelling.key.slice(from);
-    let best = { weight: from > 0 ? (ends!.get(rest) ?? 0) : 0, pieces: [rest] };
+    const support = from > 0 ? (ends!.get(rest) ?? 0) : 0;
+    let best = { weight: support, pieces: [{ key: rest, support }] };
     for (const at of spelling.breaks) {
       const piece = spelling.key.slice(from, at);
       const lead = leads!.get(piece) ?? 0;
       if (lead < MIN_WEIGHT || at === spelling.key.length) continue;
       const after = cover(spelling, at);
       const weight = Math.min(lead, after.weight);
-      if (weight > best.weight) best = { weight, pieces: [piece, ...after.pieces] };
+      if (weight > best.weight) best = { weight, pieces: [{ key: piece, support: lead }, ...after.pieces] };
     }
     return best;
   }

@@ -1,8 +1,8 @@
 import { SURE_CONFIDENCE } from '@/api/contract/plates';
 import { keyOf } from '@/utils/chuck-names-spelling';
 import type { Lexicon, ListedChuck } from './lexicon';
-import { holdsWord, rivalry } from './likeness';
-import { assemble } from './pieces';
+import { editDistance, holdsWord, rivalry } from './likeness';
+import { assemble, type Assembly } from './pieces';
 import { tally, type Sighting } from './sightings';
 
 export interface Score {
@@ -23,9 +23,8 @@ interface Claim {
   entry: ListedChuck;
   key: string;
   support: number;
-  /** The keys that a reading of something else could differ from. */
-  parts: string[];
-  isAssembled: boolean;
+  /** Set when the name was put together from them. */
+  pieces?: Assembly['pieces'];
 }
 
 const OTHER_THINGS = ['CYLINDER', 'BEARING', 'BORING', 'FORMING', 'SOFTJAW', 'HARDJAW', 'TOPJAW'].map(keyOf);
@@ -33,6 +32,8 @@ const OTHER_SIGNS = /\b(MOTOR|LATHE(?! ?CHUCK)|RING|T-?NUTS?)\b|\d ?(HZ|KW)\b|^(
 const CHUCK_SIGNS = /MAX|CHUCK|R\.? ?P\.? ?M|MIN-?1|\dKN| KN\b|KGF/;
 const SEEN = 0.4;
 const RIVAL_WEIGHT = 3;
+/** The recogniser is overconfident, so even a slight lean to a listed model one sign away counts much. */
+const LISTED_TWIN = 2.5;
 /** The most that a reading with a known flaw can reach. */
 const DOUBTFUL = 0.5;
 
@@ -43,7 +44,7 @@ function claimsOf(sightings: Sighting[], lexicon: Lexicon): Claim[] {
   for (const { mentions, weight } of sightings) {
     for (const { entries, key } of mentions) {
       for (const entry of entries) {
-        const claim = claims.get(entry) ?? { entry, key, support: 0, parts: [key], isAssembled: false };
+        const claim = claims.get(entry) ?? { entry, key, support: 0 };
         claims.set(entry, { ...claim, support: claim.support + weight });
       }
     }
@@ -53,24 +54,29 @@ function claimsOf(sightings: Sighting[], lexicon: Lexicon): Claim[] {
     const outweighs = weight > (claims.get(entry)?.support ?? 0);
     // Beside a name that is written whole, pieces count only where they carry it on.
     if (outweighs && whole.every((claim) => key.includes(claim.key))) {
-      claims.set(entry, { entry, key, support: weight, parts: [key, ...pieces], isAssembled: true });
+      claims.set(entry, { entry, key, support: weight, pieces });
     }
   }
   return [...claims.values()];
 }
 
-/** How strongly one sighting speaks against a claim. */
-function objection(claim: Claim, { mentions, phrases }: Sighting, lexicon: Lexicon): number {
+/** How strongly one sighting speaks against a claim's name, or against one `part` of it. */
+function objection(claim: Claim, part: string, { mentions, phrases }: Sighting, lexicon: Lexicon): number {
   const own = mentions.find(({ entries }) => entries.includes(claim.entry));
   // «2405-200 53K» has lost its dash, and «B-21 0» has gained a space.
   const goesOn = own && lexicon.canGoOn(own.key) && /^\d{1,3}[A-Z]?$/.test(own.phrase.nextWord);
   if (own) return goesOn ? 0.5 : 0;
+  if (claim.pieces && phrases.some(({ key }) => key === part)) return 0;
   const near = phrases.map(({ key, text }) => {
     const isLonger = key.startsWith(claim.key) && /^\d{2,3}[A-Z]?$/.test(key.slice(claim.key.length));
     if (isLonger && !text.includes(' ')) return 0.8;
-    return Math.max(...claim.parts.map((part) => (part.length > 2 ? rivalry(part, key) : 0)));
+    const isListedPiece = claim.pieces && key.length === part.length && lexicon.isPiece(key);
+    return rivalry(part, key) * (isListedPiece ? 2 : 1);
   });
-  const others = mentions.map(({ key }) => (claim.key.includes(key) ? 0.15 : 0.7));
+  const others = mentions.map(({ key }) => {
+    if (claim.key.includes(key)) return 0.15;
+    return editDistance(claim.key, key) === 1 ? LISTED_TWIN : 0.7;
+  });
   return Math.max(0, ...near, ...others);
 }
 
@@ -92,9 +98,9 @@ export function judge(sightings: Sighting[], lexicon: Lexicon): Judgement {
   const claims = claimsOf(sightings, lexicon).filter(({ support }) => support > 0.02);
 
   function isDoubtful(claim: Claim): boolean {
-    const { entry, key, isAssembled } = claim;
+    const { entry, key, pieces } = claim;
     const peers = claims.filter((other) => other !== claim && other.support > claim.support / 2);
-    const isOutdone = peers.some((other) => other.isAssembled && !key.includes(other.key));
+    const isOutdone = peers.some((other) => other.pieces && !key.includes(other.key));
     if (isOtherThing || isOutdone) return true;
     if (brands.includes(entry.brand)) {
       return peers.some((other) => other.key === key && brands.includes(other.entry.brand));
@@ -104,14 +110,20 @@ export function judge(sightings: Sighting[], lexicon: Lexicon): Judgement {
     const isPunctuated = sightings.some(({ mentions }) =>
       mentions.some(({ entries, phrase }) => entries.includes(entry) && /[-.]/.test(phrase.text)),
     );
-    const isPlain = key.length <= (isAssembled ? 5 : 3) || (/^[A-Z]?\d+$/.test(key) && !isPunctuated);
+    const isPlain = key.length <= (pieces ? 5 : 3) || (/^[A-Z]?\d+$/.test(key) && !isPunctuated);
     return isPlain && !looksLikeChuck;
   }
 
   const scores = claims.map((claim) => {
-    const against = sightings.reduce((sum, one) => sum + one.weight * objection(claim, one, lexicon), 0);
     const needed = brands.includes(claim.entry.brand) ? 1.3 : 1.7;
-    const confidence = calibrated(claim.support / (needed + RIVAL_WEIGHT * against));
+    const ratios = (claim.pieces ?? [claim]).map(({ key, support }) => {
+      const against = sightings.reduce(
+        (sum, one) => sum + one.weight * objection(claim, key, one, lexicon),
+        0,
+      );
+      return support / (needed + RIVAL_WEIGHT * against);
+    });
+    const confidence = calibrated(Math.min(...ratios));
     return { entry: claim.entry, confidence: confidence * (isDoubtful(claim) ? DOUBTFUL : 1) };
   });
   return { scores: scores.sort((a, b) => b.confidence - a.confidence), brands, isOtherThing };

@@ -28,6 +28,7 @@ export interface Sighting {
 
 const MAX_PHRASE_WORDS = 7;
 const UNIT = /^(KN|KGF?|NM|RPM|R|MIN|MPA|BAR|MM|HZ|KW)\d?$/;
+const RATING = /^([A-Z]?MAX|SPEED|INPUT|PULL|MASS|SERIAL|NO|ID)(\d.*)?$/;
 // «S/N 10» is the start of a serial number.
 const SERIAL_LABEL = /\b[S5] ?\/ ?N/;
 // The «П» after a GOST code comes out as a ninth digit, or as two.
@@ -52,8 +53,10 @@ function phrasesOf(words: Word[], lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
   for (let from = 0; from < words.length; from++) {
     if (continues(words[from - 1], words[from])) continue;
+    if (RATING.test(words[from - 1]?.text ?? '') && /^\d+$/.test(words[from]!.text)) continue;
     for (let to = from + 1; to <= Math.min(words.length, from + MAX_PHRASE_WORDS); to++) {
-      if (lexicon.isLabel(words[to - 1]!.text)) break;
+      const last = words[to - 1]!.text;
+      if (lexicon.isLabel(last) || RATING.test(last) || (to > from + 1 && UNIT.test(last))) break;
       if (!continues(words[to - 1], words[to])) phrases.push(phraseOf(words, from, to, lexicon));
     }
   }
@@ -85,7 +88,7 @@ export function sightingsOf({ guesses, clarity }: Reading, lexicon: Lexicon): Si
     const mentions = lexicon.names
       .mentions(words)
       .map((mention) => ({ ...mention, phrase: phraseOf(words, mention.from, mention.to, lexicon) }))
-      .filter(({ phrase }) => !UNIT.test(phrase.nextWord));
+      .filter(({ phrase }) => phrase.text.includes('-') || !UNIT.test(phrase.nextWord));
     return {
       text,
       weight: share * legibility,

@@ -4,6 +4,7 @@ import { blank, evenLight, type Picture, type Pyramid } from './picture';
 
 /** A turned and scaled part of the photo, in which to search for text. `x` and `y` are its centre. */
 export interface Look extends Point {
+  photo: Pyramid;
   angle: number;
   /** The photo's pixels to one of the detector's. */
   step: number;
@@ -17,7 +18,8 @@ const CLOSE_LOOK = { width: 416, height: 224, isClose: true };
 const BEST_THICKNESS = 8;
 
 /** The whole photo, with as many pixels as a square of this side. Turned, it loses its corners. */
-export function wholeLook({ width, height }: Pyramid, side: number, degrees: number): Look {
+export function wholeLook(photo: Pyramid, side: number, degrees: number): Look {
+  const { width, height } = photo;
   const angle = (degrees * Math.PI) / 180;
   const step = Math.sqrt(width * height) / side;
   const sideOf = (along: number, across: number): number => {
@@ -25,6 +27,7 @@ export function wholeLook({ width, height }: Pyramid, side: number, degrees: num
     return 32 * Math.max(1, Math.round(Math.min(2 * side, pixels) / 32));
   };
   return {
+    photo,
     x: width / 2,
     y: height / 2,
     angle,
@@ -35,15 +38,15 @@ export function wholeLook({ width, height }: Pyramid, side: number, degrees: num
 }
 
 /** The surroundings of a line, turned level: its neighbours and its own lost ends are easiest to find so. */
-export function closeLook(curve: Curve): Look {
+export function closeLook(photo: Pyramid, curve: Curve): Look {
   const { x, y, dx, dy } = curve.at(curve.length / 2);
-  return { x, y, angle: Math.atan2(dy, dx), step: curve.thickness / BEST_THICKNESS, ...CLOSE_LOOK };
+  return { photo, x, y, angle: Math.atan2(dy, dx), step: curve.thickness / BEST_THICKNESS, ...CLOSE_LOOK };
 }
 
 /** Whether a close look shows most of what another would. */
 export function covers(look: Look, other: Look): boolean {
   const distance = Math.hypot(look.x - other.x, look.y - other.y) / look.step;
-  const isAlike = Math.abs(Math.log2(look.step / other.step)) < 0.8;
+  const isAlike = look.photo === other.photo && Math.abs(Math.log2(look.step / other.step)) < 0.8;
   return isAlike && distance < 0.35 * look.height && Math.abs(Math.sin(look.angle - other.angle)) < 0.4;
 }
 
@@ -75,8 +78,8 @@ function blobsOf({ data, width }: Picture): number[][] {
 }
 
 /** The lines of text in a photo, the tallest first. */
-export async function findLines(models: Models, photo: Pyramid, look: Look): Promise<Curve[]> {
-  const { width, height, step } = look;
+export async function findLines(models: Models, look: Look): Promise<Curve[]> {
+  const { photo, width, height, step } = look;
   const [cos, sin] = [step * Math.cos(look.angle), step * Math.sin(look.angle)];
   const photoX = (x: number, y: number): number =>
     look.x + (x + 0.5 - width / 2) * cos - (y + 0.5 - height / 2) * sin;

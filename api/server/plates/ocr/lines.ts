@@ -12,7 +12,7 @@ export interface Line {
 }
 
 export interface Ocr {
-  find(photo: Pyramid, look: Look): Promise<Curve[]>;
+  find(look: Look): Promise<Curve[]>;
   /** Reads a line whichever way up it is. `makesSense` settles a short word that is legible both ways. */
   read(photo: Pyramid, curve: Curve, cut: Cut, makesSense: (reading: Reading) => boolean): Promise<Line>;
 }
@@ -25,7 +25,7 @@ export function createOcr(models: Models): Ocr {
   const decode = createDecoder(models.classes);
 
   return {
-    find: (photo, look) => findLines(models, photo, look),
+    find: (look) => findLines(models, look),
     async read(photo, curve, cut, makesSense) {
       const strip = cutStrip(photo, curve, cut);
       async function readAs(isTurned: boolean): Promise<Line> {
