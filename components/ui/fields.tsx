@@ -138,7 +138,7 @@ interface RadioListProps<Value> {
   label: string;
   options: { value: Value; label: string; description?: string | null; disabled?: boolean }[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function RadioList<Value extends string | number>({
