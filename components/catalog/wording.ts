@@ -78,3 +78,5 @@ export function specifications(product: Product): Fact[] {
     { label: 'Масса', value: `${formatMass(product.weightG)} ${priceUnit(product)}` },
   ];
 }
+
+export const SEARCH_FIELD = { label: 'Поиск по каталогу', placeholder: 'Артикул, патрон, название' };

@@ -1,0 +1,109 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useRouteQuery } from '@/api/client/queries';
+import { chuckRoutes } from '@/api/contract/chucks';
+import type { ChuckRef } from '@/utils/fit/chuck';
+import { formatDiameter } from '@/utils/format';
+import {
+  Button,
+  Card,
+  EmptyState,
+  IconButton,
+  List,
+  ListRow,
+  QueryState,
+  Row,
+  SearchField,
+  Sheet,
+  space,
+  Stack,
+  Text,
+} from '../ui';
+import { NO_CHUCK } from './params';
+
+function ChuckSearch({ onPick }: { onPick(chuckModelId: string): void }): ReactNode {
+  const [q, setQ] = useState('');
+  const models = useRouteQuery(
+    chuckRoutes.listChuckModels,
+    { query: { q, limit: 40 } },
+    { keepPrevious: true },
+  );
+  return (
+    <>
+      <SearchField
+        label="Марка или модель патрона"
+        placeholder="Например, B-208"
+        value={q}
+        onChangeText={setQ}
+        autoFocus
+      />
+      <QueryState query={models}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon="search"
+              title="Такой модели нет"
+              message="Попробуйте ввести только марку или номер."
+            />
+          ) : (
+            <List>
+              {items.map(({ id, brand, model, diameterMm }) => (
+                <ListRow
+                  key={id}
+                  title={`${brand} ${model}`}
+                  subtitle={formatDiameter(diameterMm)}
+                  onPress={() => onPick(id)}
+                />
+              ))}
+            </List>
+          )
+        }
+      </QueryState>
+    </>
+  );
+}
+
+function ChosenChuck({ chuck }: { chuck: ChuckRef }): ReactNode {
+  const facts = useRouteQuery(chuckRoutes.describeChuck, { query: chuck }, { offline: true }).data;
+  return (
+    <Card padding="xs" gap="none" style={{ paddingLeft: space.md }}>
+      <Row>
+        <Stack gap="none" grow>
+          <Text variant="caption" color="muted">
+            Ваш патрон
+          </Text>
+          <Text variant="strong">{facts?.title ?? '…'}</Text>
+        </Stack>
+        <IconButton icon="close" label="Убрать патрон" onPress={() => router.setParams(NO_CHUCK)} />
+      </Row>
+      {facts && facts.ask.length > 0 && (
+        <Row>
+          <Button
+            variant="link"
+            icon="ruler"
+            label="Уточнить крепление"
+            onPress={() => router.push({ pathname: '/chuck/jaws', params: chuck })}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+/** Puts a chuck into the screen's address, shows it, and takes it out again. */
+export function ChuckChoice({ chuck, label }: { chuck: ChuckRef | null; label: string }): ReactNode {
+  const [isOpen, setOpen] = useState(false);
+  function pick(chuckModelId: string): void {
+    setOpen(false);
+    router.setParams({ chuckModelId });
+  }
+  if (chuck) return <ChosenChuck chuck={chuck} />;
+  return (
+    <>
+      <Button variant="secondary" icon="wrench" label={label} onPress={() => setOpen(true)} />
+      <Sheet title="Ваш патрон" visible={isOpen} onClose={() => setOpen(false)}>
+        <ChuckSearch onPick={pick} />
+      </Sheet>
+    </>
+  );
+}

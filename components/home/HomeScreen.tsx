@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useRouteQuery } from '@/api/client/queries';
+import { pointsRoutes } from '@/api/contract/points';
+import type { ProductType } from '@/api/contract/products';
+import { formatCount } from '@/utils/format';
+import { MAX_POINTS_PERCENT, tierFor } from '@/utils/points';
+import { SEARCH_FIELD, TYPE_TITLES } from '../catalog/wording';
+import { ProductDrawing } from '../drawings/ProductDrawing';
+import { Button, Card, Icon, Row, Screen, SearchField, Section, Stack, Text, Touchable } from '../ui';
+
+const SECTIONS: { title: string; rows: ProductType[][] }[] = [
+  {
+    title: 'Кулачки',
+    rows: [
+      ['soft', 'hardened', 'aluminium'],
+      ['aluminium_sector', 'steel_sector'],
+    ],
+  },
+  { title: 'Крепёж и оснастка', rows: [['tnut', 'screw', 'boring_fixture']] },
+];
+
+function openCatalog(params: { q?: string; type?: ProductType }): void {
+  router.navigate({ pathname: '/catalog', params });
+}
+
+function KindTile({ type }: { type: ProductType }): ReactNode {
+  return (
+    <Touchable role="link" onPress={() => openCatalog({ type })} style={{ flex: 1 }}>
+      <Card padding="xs" gap="none" align="center" style={{ flexGrow: 1 }}>
+        <ProductDrawing
+          thumbnail
+          product={{ type, subtype: null, piecesPerSet: 3, mounting: null, thread: null, sizes: {} }}
+        />
+        <Text variant="small" align="center">
+          {TYPE_TITLES[type]}
+        </Text>
+      </Card>
+    </Touchable>
+  );
+}
+
+function Balance(): ReactNode {
+  const points = useRouteQuery(pointsRoutes.getPoints, {}, { offline: true }).data;
+  if (!points) return null;
+  const { title, percent } = tierFor(points.paidKopecks);
+  return (
+    <Card>
+      <Row gap="md">
+        <Icon name="points" color="muted" />
+        <Stack gap="none" grow>
+          <Text variant="strong">
+            {formatCount(points.balance, ['балл', 'балла', 'баллов'])} · {title}
+          </Text>
+          <Text variant="small" color="muted">
+            Возвращаем {percent}% баллами. Ими можно оплатить до {MAX_POINTS_PERCENT}% заказа.
+          </Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}
+
+export function HomeScreen(): ReactNode {
+  const [q, setQ] = useState('');
+  const banner = (
+    <>
+      <SearchField
+        {...SEARCH_FIELD}
+        value={q}
+        onChangeText={setQ}
+        onSubmitEditing={() => openCatalog({ q })}
+      />
+      <Stack gap="xs">
+        <Text variant="title" color="onChrome">
+          Подбор по фото патрона
+        </Text>
+        <Text variant="small" color="onChromeMuted">
+          Прочитаем маркировку и покажем кулачки, сухари и винты именно для него.
+        </Text>
+      </Stack>
+      <Button icon="camera" label="Сфотографировать патрон" onPress={() => router.push('/scan/plate')} />
+      <Row wrap>
+        <Button
+          grow
+          variant="onChrome"
+          icon="list"
+          label="По модели"
+          onPress={() => router.push('/chuck/pick')}
+        />
+        <Button
+          grow
+          variant="onChrome"
+          icon="ruler"
+          label="По замерам"
+          onPress={() => router.push('/chuck/measure')}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Screen title="Кулачки для токарных патронов" banner={banner}>
+      {SECTIONS.map(({ title, rows }) => (
+        <Section key={title} title={title}>
+          {rows.map((types) => (
+            <Row key={types[0]} align="stretch">
+              {types.map((type) => (
+                <KindTile key={type} type={type} />
+              ))}
+            </Row>
+          ))}
+        </Section>
+      ))}
+      <Balance />
+    </Screen>
+  );
+}
