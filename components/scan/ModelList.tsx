@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { PlateCandidate } from '@/api/contract/plates';
+import { List, ListRow } from '@/components/ui';
+import { formatDiameter } from '@/utils/format';
+
+export function ModelList({
+  models,
+  onChoose,
+}: {
+  models: PlateCandidate[];
+  onChoose(model: PlateCandidate): void;
+}): ReactNode {
+  return (
+    <List>
+      {models.map((one) => (
+        <ListRow
+          key={one.id}
+          title={`${one.brand} ${one.model}`}
+          subtitle={formatDiameter(one.diameterMm)}
+          onPress={() => onChoose(one)}
+        />
+      ))}
+    </List>
+  );
+}
+
+export function askAboutChuck(about: string): void {
+  router.navigate({
+    pathname: '/chat',
+    params: { text: `Помогите подобрать кулачки. Патрон: ${about.trim()}` },
+  });
+}
+
+/** For a chuck that neither the photo nor the register names. */
+export function OtherWays({ about }: { about: string }): ReactNode {
+  return (
+    <List>
+      <ListRow
+        icon="ruler"
+        title="Измерить крепление"
+        subtitle="Нужен штангенциркуль"
+        onPress={() => router.push('/chuck/measure')}
+      />
+      <ListRow icon="chat" title="Спросить менеджера" onPress={() => askAboutChuck(about)} />
+    </List>
+  );
+}
