@@ -45,6 +45,11 @@ describe('packing', () => {
     expect(packed([jaws(27_000)], FREIGHT)).toHaveLength(1);
   });
 
+  it('takes two cartons before a heavier crate, and crates for a large order', () => {
+    expect(summarize(packed([jaws(10_000, 3)], FREIGHT))).toEqual({ pieces: 2, weightG: 31_600 });
+    expect(packed([jaws(10_000, 70)], FREIGHT)).toMatchObject([{ box: { name: 'crate' }, count: 10 }]);
+  });
+
   it('drops screws into the box of a bulky fixture', () => {
     const fixture = jaws(9000, 1, { piecesPerSet: 1, lengthMm: 260, widthMm: 260, heightMm: 100 });
     const screws = jaws(40, 6, {

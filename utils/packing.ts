@@ -67,6 +67,8 @@ const EMPTY: Fill = { weightG: 0, slots: 0, volume: 0 };
 // A piece of which a box holds this many drops into the gaps between the larger ones.
 const SMALL_FROM_PIECES = 50;
 const MIXED_VOLUME_SHARE = 0.8;
+// One more box is taken to cost as much as this much freight.
+const EXTRA_BOX_COSTS_G = 3000;
 const ROUNDING = 1e-9;
 
 const volumeOf = (size: Size): number => size.lengthMm * size.widthMm * size.heightMm;
@@ -154,6 +156,39 @@ function holds(box: Box, units: Load['units']): boolean {
  * Packs the heaviest goods first into the roomiest box, then moves each load to the smallest box that holds it.
  * Boxes that are packed alike are handled as one, so the work grows with the lines and not with the quantity.
  */
+function packInto(boxes: Box[], units: Unit[]): PackedBoxes[] {
+  let loads: Load[] = [];
+  for (const unit of units) {
+    let left = (unit.goods.qty * unit.goods.piecesPerSet) / unit.pieces;
+    const box = boxes.reduce((best, other) => (capacity(unit, other) > capacity(unit, best) ? other : best));
+    const spare: Load = { box, count: left, fill: EMPTY, units: [] };
+    loads = [...loads, spare]
+      .flatMap((load) => {
+        const topped = topUp(load, unit, left);
+        left -= topped.placed;
+        return topped.loads;
+      })
+      .filter((load) => load.units.length > 0);
+  }
+
+  return loads.map((load) => {
+      const box = boxes.find((smaller) => holds(smaller, load.units)) ?? load.box;
+      return {
+        box,
+        count: load.count,
+        weightG: load.fill.weightG + box.tareG,
+        contents: load.units.map(({ unit, count }) => ({
+          productId: unit.goods.productId,
+          pieces: unit.pieces * count,
+        })),
+      };
+    });
+}
+
+function costOf(packed: PackedBoxes[]): number {
+  return sum(packed.map(({ count, weightG }) => count * (weightG + EXTRA_BOX_COSTS_G)));
+}
+
 export function pack(goods: readonly Goods[], shopBoxes: readonly Box[], limits: PieceLimits): Packing {
   const boxes = shopBoxes
     .filter((box) => isWithin(box, limits) && box.tareG < limits.maxWeightG)
@@ -172,34 +207,17 @@ export function pack(goods: readonly Goods[], shopBoxes: readonly Box[], limits:
     units.push(unit);
   }
 
-  let loads: Load[] = [];
-  for (const unit of units.sort((a, b) => b.weightG - a.weightG)) {
-    let left = (unit.goods.qty * unit.goods.piecesPerSet) / unit.pieces;
-    const box = boxes.reduce((best, other) => (capacity(unit, other) > capacity(unit, best) ? other : best));
-    const spare: Load = { box, count: left, fill: EMPTY, units: [] };
-    loads = [...loads, spare]
-      .flatMap((load) => {
-        const topped = topUp(load, unit, left);
-        left -= topped.placed;
-        return topped.loads;
-      })
-      .filter((load) => load.units.length > 0);
+  units.sort((a, b) => b.weightG - a.weightG);
+  let packed = packInto(boxes, units);
+  // Two cartons can be lighter than one crate.
+  for (let kept = boxes.length - 1; kept > 0; kept -= 1) {
+    const smaller = boxes.slice(0, kept);
+    if (!units.every((unit) => smaller.some((box) => capacity(unit, box) > 0))) break;
+    const repacked = packInto(smaller, units);
+    if (costOf(repacked) > costOf(packed)) break;
+    packed = repacked;
   }
-
-  return {
-    packed: loads.map((load) => {
-      const box = boxes.find((smaller) => holds(smaller, load.units)) ?? load.box;
-      return {
-        box,
-        count: load.count,
-        weightG: load.fill.weightG + box.tareG,
-        contents: load.units.map(({ unit, count }) => ({
-          productId: unit.goods.productId,
-          pieces: unit.pieces * count,
-        })),
-      };
-    }),
-  };
+  return { packed };
 }
 
 export function summarize(packed: readonly { count: number; weightG: number }[]): {
