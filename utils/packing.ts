@@ -172,17 +172,17 @@ function packInto(boxes: Box[], units: Unit[]): PackedBoxes[] {
   }
 
   return loads.map((load) => {
-      const box = boxes.find((smaller) => holds(smaller, load.units)) ?? load.box;
-      return {
-        box,
-        count: load.count,
-        weightG: load.fill.weightG + box.tareG,
-        contents: load.units.map(({ unit, count }) => ({
-          productId: unit.goods.productId,
-          pieces: unit.pieces * count,
-        })),
-      };
-    });
+    const box = boxes.find((smaller) => holds(smaller, load.units)) ?? load.box;
+    return {
+      box,
+      count: load.count,
+      weightG: load.fill.weightG + box.tareG,
+      contents: load.units.map(({ unit, count }) => ({
+        productId: unit.goods.productId,
+        pieces: unit.pieces * count,
+      })),
+    };
+  });
 }
 
 function costOf(packed: PackedBoxes[]): number {

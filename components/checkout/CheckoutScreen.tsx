@@ -6,7 +6,6 @@ import { invalidate, useRouteMutation, useRouteQuery } from '@/api/client/querie
 import { useIsOnline } from '@/api/client/transport';
 import { cartRoutes, type Cart } from '@/api/contract/cart';
 import { companyRoutes, type BuyerProfile } from '@/api/contract/companies';
-import type { DeliveryChoice } from '@/api/contract/delivery';
 import { ApiError } from '@/api/contract/errors';
 import { orderRoutes } from '@/api/contract/orders';
 import { pointsRoutes } from '@/api/contract/points';
@@ -14,6 +13,7 @@ import { RequireAccount } from '@/components/account/RequireAccount';
 import { Total } from '@/components/cart/Total';
 import { taxIdsOf } from '@/components/companies/CompaniesScreen';
 import { CompanyForm } from '@/components/companies/CompanyForm';
+import { DeliveryPicker, type DeliverySelection } from '@/components/delivery/DeliveryPicker';
 import {
   Button,
   Card,
@@ -24,7 +24,6 @@ import {
   RadioList,
   Screen,
   Section,
-  Text,
 } from '@/components/ui';
 import { formatMoney } from '@/utils/money';
 import { KOPECKS_PER_POINT, pointsCap } from '@/utils/points';
@@ -49,10 +48,9 @@ function Checkout({ cart, profiles }: Props): ReactNode {
   const [isAdding, setIsAdding] = useState(false);
   const [payment, setPayment] = useState<'invoice' | 'deferred'>('invoice');
   const [fitCompared, setFitCompared] = useState(false);
-  const [delivery] = useState<{ choice: DeliveryChoice; priceKopecks: number | null } | null>({
-    choice: { method: 'pickup' },
-    priceKopecks: 0,
-  });
+  const [delivery, setDelivery] = useState<DeliverySelection | null>(null);
+  const [staleQuotes, setStaleQuotes] = useState(0);
+  const cartKey = [staleQuotes, ...cart.lines.flatMap(({ productId, qty }) => [productId, qty])].join();
   const profileId = isAdding ? undefined : (chosenId ?? profiles[0]?.id);
   const total = cart.subtotalKopecks - pointsUsed * KOPECKS_PER_POINT + (delivery?.priceKopecks ?? 0);
 
@@ -79,7 +77,11 @@ function Checkout({ cart, profiles }: Props): ReactNode {
           void invalidate(cartRoutes.getCart, orderRoutes.listOrders, pointsRoutes.getPoints);
         },
         // A refusal may be about a price or the stock, and the buyer must see today's before confirming again.
-        onError: (error) => error instanceof ApiError && invalidate(cartRoutes.getCart),
+        onError(error) {
+          if (!(error instanceof ApiError)) return;
+          if (error.code === 'quote_expired') setStaleQuotes(staleQuotes + 1);
+          void invalidate(cartRoutes.getCart);
+        },
       },
     );
   }
@@ -88,7 +90,7 @@ function Checkout({ cart, profiles }: Props): ReactNode {
     <>
       <ErrorNotice error={place.error} />
       <Total
-        label={delivery?.priceKopecks === null ? 'К оплате, без доставки' : 'К оплате'}
+        label={typeof delivery?.priceKopecks === 'number' ? 'К оплате' : 'К оплате, без доставки'}
         kopecks={total}
       />
       <Button
@@ -140,9 +142,7 @@ function Checkout({ cart, profiles }: Props): ReactNode {
         </Card>
       </Section>
       <Section title="Получение">
-        <Card>
-          <Text>Самовывоз со склада, бесплатно</Text>
-        </Card>
+        <DeliveryPicker cartKey={cartKey} onChange={setDelivery} />
       </Section>
       <Section title="Оплата">
         <Card>

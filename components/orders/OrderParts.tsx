@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import type { Order } from '@/api/contract/orders';
+import { LineFit } from '@/components/cart/LineFit';
+import { Total } from '@/components/cart/Total';
+import { Card, Facts, List, Row, Section, Stack, Text } from '@/components/ui';
+import { formatMoney } from '@/utils/money';
+import { formatDay, formatMoment } from '@/utils/moscow-time';
+import { KOPECKS_PER_POINT } from '@/utils/points';
+import { StatusChip } from './StatusChip';
+
+export function Summary({ order }: { order: Order }): ReactNode {
+  const { paid, paidKopecks, payBy, pointsUsed, pointsEarned, vatKopecks, delivery, status } = order;
+  const isDue = payBy !== null && !paid && status !== 'cancelled' && status !== 'returned';
+  return (
+    <Card>
+      <StatusChip status={status} />
+      <Facts
+        items={[
+          { label: 'Покупатель', value: order.buyerName },
+          {
+            label: delivery.title,
+            value:
+              delivery.priceKopecks === null ? 'рассчитает менеджер' : formatMoney(delivery.priceKopecks),
+          },
+          {
+            label: 'Скидка баллами',
+            value: pointsUsed > 0 ? formatMoney(pointsUsed * KOPECKS_PER_POINT) : null,
+          },
+          { label: 'В том числе НДС', value: vatKopecks > 0 ? formatMoney(vatKopecks) : null },
+          { label: 'Оплачено', value: paidKopecks > 0 ? formatMoney(paidKopecks) : null },
+          { label: 'Оплатить до', value: isDue ? formatDay(payBy) : null },
+          { label: 'Начислено баллов', value: pointsEarned > 0 ? String(pointsEarned) : null },
+        ]}
+      />
+      <Total label="Итого" kopecks={order.totalKopecks} />
+    </Card>
+  );
+}
+
+export function Contents({ order }: { order: Order }): ReactNode {
+  return (
+    <>
+      <Section title="Товары">
+        <List>
+          {order.lines.map((line, index) => (
+            <Stack key={index} padding="lg" gap="xs">
+              <Text variant="strong">{line.name}</Text>
+              <LineFit fit={line.fit} chuckTitle={line.chuckTitle} />
+              <Row justify="space-between">
+                <Text variant="small" color="muted">
+                  {line.qty} {line.unit}. × {formatMoney(line.priceKopecks)}
+                </Text>
+                <Text variant="strong">{formatMoney(line.totalKopecks)}</Text>
+              </Row>
+            </Stack>
+          ))}
+        </List>
+      </Section>
+      <Section title="История">
+        <Card>
+          {order.timeline.map(({ text, at }, index) => (
+            <Facts key={index} items={[{ label: formatMoment(at), value: text }]} />
+          ))}
+        </Card>
+      </Section>
+    </>
+  );
+}
