@@ -92,7 +92,7 @@ export function createDispatch({ jobs, clock }: Platform, connections: Connectio
     if (parcel.kind !== 'packed') return { boxes: [], obstacle: parcel.reason };
     const obstacles = [
       !connections.get(method) && 'Перевозчик не подключён к магазину',
-      !warehouse && 'Не указан склад: заполните его в разделе «Доставка»',
+      !warehouse && 'Не указан склад: заполните его на странице «Склад и коробки»',
       !recipient && 'Контакты получателя удалены',
     ];
     return { boxes: shipmentBoxes(parcel.packed, items), obstacle: obstacles.find(Boolean) || null };
