@@ -56,6 +56,7 @@ export default defineConfig([
     files: ['tests/**', 'api/server/**'],
     rules: {
       'react-hooks/rules-of-hooks': 'off',
+      '@typescript-eslint/no-unused-vars': ['warn', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'no-empty-pattern': 'off',
       'expo/no-env-var-destructuring': 'off',
     },

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { PlateCandidate } from '@/api/contract/plates';
+import { askManager } from '@/components/account/ContactScreen';
 import { List, ListRow } from '@/components/ui';
 import { formatDiameter } from '@/utils/format';
 
@@ -26,10 +27,7 @@ export function ModelList({
 }
 
 export function askAboutChuck(about: string): void {
-  router.navigate({
-    pathname: '/chat',
-    params: { text: `Помогите подобрать кулачки. Патрон: ${about.trim()}` },
-  });
+  askManager(`Помогите подобрать кулачки. Патрон: ${about.trim()}`);
 }
 
 /** For a chuck that neither the photo nor the register names. */
