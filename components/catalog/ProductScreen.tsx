@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useProduct } from '@/api/client/products';
 import { serverUrl } from '@/api/client/transport';
-import { MAX_LINE_QTY } from '@/api/contract/cart';
+import { MAX_LINE_QTY } from '@/utils/cart';
 import { isJaw, type Product } from '@/api/contract/products';
 import type { ChuckRef } from '@/utils/fit/chuck';
 import { askManager } from '../account/ContactScreen';

@@ -59,10 +59,14 @@ function Parts({ chuck, jaw, kit }: Props & { kit: Kit }): ReactNode {
           />
         </Notice>
       )}
+      <Row justify="space-between">
+        <Text color="muted">Итого</Text>
+        <Text variant="heading">{formatMoney(total)}</Text>
+      </Row>
       <Button
         variant="secondary"
         icon="cart"
-        label={`Комплект в корзину · ${formatMoney(total)}`}
+        label="Комплект в корзину"
         disabled={chosen.length === 0}
         onPress={() => addWithToast(chosen.map(({ product, qty }) => ({ product, qty, chuck })))}
       />

@@ -11,16 +11,13 @@ interface StackProps extends ViewProps {
   grow?: boolean;
 }
 
-export function Stack({
-  gap = 'md',
-  padding = 'none',
-  align,
-  justify,
-  grow,
-  style,
-  ...rest
-}: StackProps): ReactNode {
-  const layout = { gap: space[gap], padding: space[padding], alignItems: align, justifyContent: justify };
+export function Stack({ gap = 'md', padding, align, justify, grow, style, ...rest }: StackProps): ReactNode {
+  const layout = {
+    gap: space[gap],
+    padding: padding && space[padding],
+    alignItems: align,
+    justifyContent: justify,
+  };
   return <View style={[layout, grow && { flex: 1 }, style]} {...rest} />;
 }
 

@@ -1,0 +1,13 @@
+export default {
+  preset: 'jest-expo',
+  roots: ['<rootDir>/components', '<rootDir>/api/client'],
+  setupFiles: ['<rootDir>/tests/support/native-modules.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.*react-native|@?expo|standard-navigation|@shopify/flash-list))',
+  ],
+  testTimeout: 60_000,
+};
