@@ -6,7 +6,6 @@ const COMMANDS: Record<string, () => Promise<{ run: Command }>> = {
   demo: () => import('./commands/demo'),
   serve: () => import('./commands/serve'),
   manager: () => import('./commands/manager'),
-  import: () => import('./commands/import'),
   plate: () => import('./commands/plate'),
   check: () => import('./commands/check'),
 };
@@ -17,11 +16,10 @@ const HELP = `Usage: jaw-shop COMMAND
                             carriers. --lan opens it to phones on this network. Honours PORT and DATA_DIR.
   serve                     Run the real shop. Settings come from the environment: see .env.example.
   manager EMAIL [--revoke]  Give an address the manager's role, or take it away.
-  import FILE [--dry-run]   Apply a price list (XLSX, XLS or CSV), or only print what it holds.
   plate PHOTO...            Read chuck markings, and print one JSON line for each photo.
   check                     Try the carriers' credentials with read-only calls.
 
-manager, import and check work on the real shop, or with --demo on the demo's data.`;
+manager and check work on the real shop, or with --demo on the demo's data.`;
 
 function isOperatorsMistake(error: unknown): error is Error {
   const { code } = error as NodeJS.ErrnoException;

@@ -1,13 +1,10 @@
 import { registerAccounts, type Accounts } from './accounts';
 import { accountsEnvironment } from './accounts/environment';
 import { registerCart, type Cart } from './cart';
-import { registerChat } from './chat';
-import { chatEnvironment } from './chat/environment';
 import { registerCompanies } from './companies';
 import { registerDelivery, type Delivery } from './delivery';
 import { deliveryEnvironment } from './delivery/environment';
 import { registerDocuments } from './documents';
-import { registerFavourites } from './favourites';
 import { registerFitment, type Fitment } from './fitment';
 import { registerNotifications, type Notifications } from './notifications';
 import { apnsEnvironment, fcmEnvironment } from './notifications/environment';
@@ -51,7 +48,6 @@ const ENVIRONMENT = {
   apns: apnsEnvironment,
   fcm: fcmEnvironment,
   plates: platesEnvironment,
-  chat: chatEnvironment,
 };
 
 /** Opens the database and joins the concepts, from the lowest row to the highest. Nothing runs yet. */
@@ -78,8 +74,6 @@ export async function openShop(variables: Variables, demo?: DemoParts): Promise<
   const below = { companies, delivery, documents, points, notifications, fitment, plates, cart };
   await registerOrders(platform, below);
   await registerTooling(platform, below);
-  await registerFavourites(platform, below);
-  await registerChat(platform, config.chat, below);
 
   await serveWebsite(http.server);
   await jobs.open();
