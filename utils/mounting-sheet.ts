@@ -1,31 +1,27 @@
 import { drawAssembly, type AssemblySizes } from './drawings/assembly';
 import type { Drawing } from './drawings/shapes';
+import { jawSizes, nutSizes, screwSizes, type Drawable } from './drawings/product';
 import { formatDecimal, formatMass, formatMm } from './format';
+
+type Part = Drawable & { name: string; weightG: number; fit?: string };
 
 export interface MountingFacts {
   chuckTitle: string;
-  jawName: string;
-  isBorable: boolean;
-  isFitConfirmed: boolean;
-  parts: { name: string; sku: string; amount: string }[];
+  jaw: Part;
+  /** The basic soft jaw for the same chuck. */
+  standardJaw?: Part;
+  nut?: Part;
+  screw?: Part;
   /** Why a part of the kit could not be chosen. */
   gaps: string[];
-  /** Null while the screw is not known. */
-  assembly: AssemblySizes | null;
-  /** Only ever the figure of this chuck's own maker. */
-  torque: { nm: number; source: string } | null;
-  /** Set for tall and heavy jaws. Masses are of a whole set. */
-  overweight: { massG: number; standardMassG: number | null } | null;
 }
 
-/** The sheet's whole wording, which the screen and the PDF only lay out. */
+/** The sheet's whole wording, apart from its layout. */
 export interface MountingSheet {
-  title: string;
   subject: string;
   warnings: string[];
   drawing: Drawing | null;
   figures: { label: string; value: string }[];
-  parts: MountingFacts['parts'];
   procedures: { title: string; steps: string[] }[];
 }
 
@@ -49,46 +45,56 @@ function mountingSteps(hasNuts: boolean): string[] {
   ];
 }
 
-function massWarning({ massG, standardMassG }: NonNullable<MountingFacts['overweight']>): string {
-  const against = standardMassG ? `, стандартный — ${formatMass(standardMassG)}` : '';
-  return (
-    `Этот комплект весит ${formatMass(massG)}${against}. С высокими и тяжёлыми кулачками паспортные ` +
-    'обороты патрона не действуют: усилие зажима падает быстрее. Допустимые обороты определите по ' +
-    'руководству к патрону.'
-  );
+// A chuck's rated speed assumes its standard jaws. A set that is a tenth heavier gets the warning.
+const HEAVY_SHARE = 1.1;
+
+function massWarnings({ jaw, standardJaw }: MountingFacts): string[] {
+  const isOversize = jaw.type.endsWith('_sector') || Boolean(jaw.subtype?.startsWith('tall'));
+  const isHeavy = standardJaw !== undefined && jaw.weightG > standardJaw.weightG * HEAVY_SHARE;
+  if (!isOversize && !isHeavy) return [];
+  const against = standardJaw ? `, базовый — ${formatMass(standardJaw.weightG)}` : '';
+  return [
+    `Этот комплект весит ${formatMass(jaw.weightG)}${against}. С высокими и тяжёлыми кулачками паспортные ` +
+      'обороты патрона не действуют: усилие зажима падает быстрее. Допустимые обороты определите по ' +
+      'руководству к патрону.',
+  ];
 }
 
-function figuresOf({ assembly, torque }: MountingFacts): MountingSheet['figures'] {
-  const { screw, clearanceMm } = assembly ?? {};
+function assemblyOf({ jaw, nut, screw }: MountingFacts): AssemblySizes | null {
+  const [floorMm, heightMm, lengthMm] = [jaw.sizes.floorMm, nut?.sizes.heightMm, screw?.sizes.lengthMm];
+  if (!nut || !screw || !floorMm || !heightMm || !lengthMm) return null;
+  return {
+    jaw: jawSizes(jaw),
+    nut: { ...nutSizes(nut), heightMm },
+    screw: { ...screwSizes(screw), lengthMm },
+    clearanceMm: floorMm + heightMm - lengthMm,
+  };
+}
+
+function figuresOf(assembly: AssemblySizes | null): MountingSheet['figures'] {
   const figures = {
-    Винт: screw && `${screw.thread}×${formatDecimal(screw.lengthMm)}`,
-    'Шестигранный ключ': screw?.keyMm ? formatMm(screw.keyMm) : null,
-    'Винт не доходит до низа сухаря': typeof clearanceMm === 'number' ? `на ${formatMm(clearanceMm)}` : null,
-    'Момент затяжки': torque ? `${formatDecimal(torque.nm)}\u00a0Н·м` : 'по руководству к патрону',
-    'Источник момента': torque?.source,
+    Винт: assembly && `${assembly.screw.thread}×${formatDecimal(assembly.screw.lengthMm)}`,
+    'Шестигранный ключ': assembly?.screw.keyMm && formatMm(assembly.screw.keyMm),
+    'От конца винта до низа сухаря': assembly && formatMm(assembly.clearanceMm),
+    // Makers give very different torques for one thread, so no general figure is safe.
+    'Момент затяжки': 'по руководству к патрону',
   };
   return Object.entries(figures).flatMap(([label, value]) => (value ? { label, value } : []));
 }
 
 export function composeMountingSheet(facts: MountingFacts): MountingSheet {
-  const { assembly, overweight } = facts;
-  const hasNuts = assembly ? assembly.nut !== null : true;
+  const { jaw, chuckTitle, gaps } = facts;
+  const assembly = assemblyOf(facts);
+  const doubts =
+    jaw.fit === 'confirmed' ? [] : ['Посадка не подтверждена: перед установкой сверьте размеры с патроном.'];
   return {
-    title: 'Монтажный лист',
-    subject: `${facts.jawName} на патрон ${facts.chuckTitle}`,
-    warnings: [
-      ...(overweight ? [massWarning(overweight)] : []),
-      ...(facts.isFitConfirmed
-        ? []
-        : ['Посадка не подтверждена: перед установкой сверьте размеры с патроном.']),
-      ...facts.gaps,
-    ],
+    subject: `${jaw.name}. ${chuckTitle}`,
+    warnings: [...massWarnings(facts), ...doubts, ...gaps],
     drawing: assembly && drawAssembly(assembly),
-    figures: figuresOf(facts),
-    parts: facts.parts,
+    figures: figuresOf(assembly),
     procedures: [
-      { title: 'Установка', steps: mountingSteps(hasNuts) },
-      ...(facts.isBorable ? [{ title: 'Расточка сырых кулачков', steps: BORING_STEPS }] : []),
+      { title: 'Установка', steps: mountingSteps(jaw.mounting?.serration !== 'tongue_groove') },
+      ...(jaw.type === 'hardened' ? [] : [{ title: 'Расточка кулачков', steps: BORING_STEPS }]),
     ],
   };
 }

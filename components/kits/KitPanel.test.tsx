@@ -1,11 +1,14 @@
 import { describe, expect, it, jest } from '@jest/globals';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { useCart } from '@/api/client/cart';
 import { useKit } from '@/api/client/products';
 import type { Kit, Product } from '@/api/contract/products';
 import { askManager } from '../account/ContactScreen';
 import { addWithToast } from '../cart/add-with-toast';
 import { KitPanel } from './KitPanel';
 
+jest.mock('expo-router', () => ({}));
+jest.mock('@/api/client/cart');
 jest.mock('@/api/client/products');
 jest.mock('../account/ContactScreen');
 jest.mock('../cart/add-with-toast');
@@ -17,7 +20,8 @@ const line = (product: Product, isOptional = false) => ({ product, qty: 2, why: 
 const chuck = { slotMm: 14 };
 const [jaw, nut, screw] = [part('Кулачки', 'soft'), part('Сухари', 'tnut'), part('Винты', 'screw')];
 
-async function show(kit: Kit) {
+async function show(kit: Kit, lines: object[] = []) {
+  jest.mocked(useCart).mockReturnValue({ data: { lines } } as ReturnType<typeof useCart>);
   jest.mocked(useKit).mockReturnValue({ data: kit } as ReturnType<typeof useKit>);
   await render(<KitPanel chuck={chuck} jaw={jaw} />);
 }
@@ -36,6 +40,12 @@ describe('the kit', () => {
       { product: jaw, qty: 1, chuck },
       { product: screw, qty: 2, chuck },
     ]);
+  });
+
+  it('adds only fasteners, for every set, when the jaws are in the cart', async () => {
+    await show({ lines: [line(nut)], missing: [] }, [{ productId: jaw.id, chuck, qty: 2 }]);
+    await fireEvent.press(screen.getByRole('button', { name: 'Комплект в корзину' }));
+    expect(addWithToast).toHaveBeenLastCalledWith([{ product: nut, qty: 4, chuck }]);
   });
 
   it('says what has run out and what is missing, and leads to a manager', async () => {

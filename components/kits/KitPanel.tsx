@@ -1,6 +1,9 @@
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { useCart } from '@/api/client/cart';
 import { useKit } from '@/api/client/products';
 import { unitOf, type Kit, type Product } from '@/api/contract/products';
+import { findLine } from '@/utils/cart';
 import type { ChuckRef } from '@/utils/fit/chuck';
 import { formatMoney, sum } from '@/utils/money';
 import { askManager } from '../account/ContactScreen';
@@ -17,7 +20,14 @@ interface Props {
 
 function Parts({ chuck, jaw, kit }: Props & { kit: Kit }): ReactNode {
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
-  const lines = [{ product: jaw, qty: 1, why: '', isOptional: false }, ...kit.lines].map((line) => ({
+  const setsInCart = findLine(useCart().data?.lines ?? [], { productId: jaw.id, chuck })?.qty;
+  // One fixture serves any number of sets.
+  const parts = kit.lines.map((line) => ({
+    ...line,
+    qty: line.qty * (line.isOptional ? 1 : (setsInCart ?? 1)),
+  }));
+  const jawLine = { product: jaw, qty: 1, why: '', isOptional: false };
+  const lines = (setsInCart ? parts : [jawLine, ...parts]).map((line) => ({
     ...line,
     isTicked: ticks[line.product.id] ?? (!line.isOptional && line.product.stockQty >= line.qty),
   }));
@@ -69,6 +79,12 @@ function Parts({ chuck, jaw, kit }: Props & { kit: Kit }): ReactNode {
         label="Комплект в корзину"
         disabled={chosen.length === 0}
         onPress={() => addWithToast(chosen.map(({ product, qty }) => ({ product, qty, chuck })))}
+      />
+      <Button
+        variant="link"
+        icon="document"
+        label="Монтажный лист"
+        onPress={() => router.push({ pathname: '/mounting-sheet', params: { jawId: jaw.id, ...chuck } })}
       />
     </Stack>
   );

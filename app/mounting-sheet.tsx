@@ -1,0 +1,1 @@
+export { MountingSheetScreen as default } from '@/components/kits/MountingSheetScreen';
