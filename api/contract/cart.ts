@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { MAX_CART_LINES, MAX_LINE_QTY } from '@/utils/cart';
 import { chuckRef } from './chucks';
-import { id, kopecks } from './common';
+import { id, kopecks, listOf } from './common';
 import { product } from './products';
 import { route } from './route';
 
@@ -24,7 +24,25 @@ const addition = z.object({
   chuck: chuckRef.nullish(),
 });
 
+export const finding = z.object({
+  /** Stays the same while the finding does, so that it can be dismissed. */
+  id: z.string(),
+  kind: z.enum(['missing', 'unsuitable']),
+  message: z.string(),
+  /** The additions that put it right. Empty when the shop has nothing that would. */
+  fix: z.array(z.object({ product, qty: z.int(), chuck: chuckRef.nullable() })),
+});
+export type Finding = z.infer<typeof finding>;
+
 export const cartRoutes = {
+  checkSet: route({
+    method: 'POST',
+    path: '/cart/check',
+    summary: 'Jaws without fasteners, and fasteners that do not suit them. It changes nothing',
+    access: 'public',
+    body: z.object({ lines: z.array(addition).max(MAX_CART_LINES) }),
+    response: listOf(finding),
+  }),
   getCart: route({ method: 'GET', path: '/cart', summary: 'The cart, at today’s prices', response: cart }),
   setLine: route({
     method: 'PUT',

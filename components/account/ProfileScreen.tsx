@@ -26,6 +26,7 @@ export function ProfileScreen(): ReactNode {
       <Screen title="Профиль" banner={<Text color="onChromeMuted">{email}</Text>}>
         <List>
           <ListRow icon="box" title="Заказы" onPress={() => router.push('/orders')} />
+          <ListRow icon="wrench" title="Моя оснастка" onPress={() => router.push('/tooling')} />
           <ListRow icon="company" title="Реквизиты" onPress={() => router.push('/companies')} />
           {isDemo && <ListRow icon="mail" title="Почта демо" onPress={() => router.push('/mailbox')} />}
         </List>

@@ -25,6 +25,7 @@ import { KOPECKS_PER_POINT, maxPoints } from '@/utils/points';
 import { changeLine, LineStepper } from './AddToCart';
 import { LineFit } from './LineFit';
 import { PointsField } from './PointsField';
+import { SetCheck } from './SetCheck';
 import { Total } from './Total';
 
 function Line({ line }: { line: CartLineView }): ReactNode {
@@ -98,6 +99,7 @@ export default function CartScreen(): ReactNode {
           )
         }
       </QueryState>
+      <SetCheck lines={cart.data?.lines ?? []} />
       {max > 0 && <PointsField points={points} max={max} onChange={setWanted} />}
     </Screen>
   );

@@ -7,6 +7,7 @@ import { openCart } from '@/components/cart/add-with-toast';
 import { FitNotice } from '@/components/catalog/FitNotice';
 import { ProductRow } from '@/components/catalog/ProductRow';
 import { KitPanel } from '@/components/kits/KitPanel';
+import { SaveChuck } from '@/components/tooling/SaveChuck';
 import { Button, EmptyState, List, QueryState, Screen, Section, Stack, Text } from '@/components/ui';
 import { findLine } from '@/utils/cart';
 import type { ChuckRef } from '@/utils/fit/chuck';
@@ -78,7 +79,7 @@ export function ChuckJaws({ chuck: named, children }: { chuck: ChuckRef; childre
     />
   );
   return (
-    <Screen title="Ваш патрон" footer={footer}>
+    <Screen title="Ваш патрон" actions={<SaveChuck chuck={chuck} />} footer={footer}>
       <QueryState query={facts}>
         {(known) => (
           <>

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { cartRoutes } from '@/api/contract/cart';
 import { chuckRoutes } from '@/api/contract/chucks';
 import { isJaw, productRoutes, productType, subtype } from '@/api/contract/products';
 import { modelId } from '@/tests/support/ordering';
@@ -84,4 +85,40 @@ test.each([
   const names = (await list({ q })).map((product) => product.name);
   expect(names.length).toBeGreaterThan(0);
   expect(names.filter((one) => !name.test(one))).toEqual([]);
+});
+
+async function lineOf(chuckName, query) {
+  const chuck = { chuckModelId: await modelId(shop, chuckName) };
+  const [product] = await list(query.q ? query : { ...chuck, ...query });
+  return { productId: product.id, qty: 1, chuck };
+}
+const check = async (...lines) => (await call(cartRoutes.checkSet, { body: { lines } })).items;
+const fixOf = ({ fix }) => fix.map(({ product, qty }) => `${qty} ${product.name}`);
+
+test('the set check keeps two chucks apart, and its fix leaves nothing to find', async () => {
+  const jaws = [
+    await lineOf('B-208', { subtype: 'basic' }),
+    await lineOf('Kitagawa N-08', { subtype: 'tall_h80' }),
+  ];
+  const findings = await check(...jaws);
+  expect(findings.map(fixOf)).toEqual([
+    ['1 Сухари (Т-гайки) M12 для Kitagawa B-208', '1 Винты M12×30, класс 12.9, 6 шт.'],
+    ['1 Сухари (Т-гайки) M12 для Kitagawa N-08', '1 Винты M12×40, класс 12.9, 6 шт.'],
+  ]);
+  const fixes = findings.flatMap(({ fix }) =>
+    fix.map(({ product, qty, chuck }) => ({ productId: product.id, qty, chuck })),
+  );
+  expect(await check(...jaws, ...fixes)).toEqual([]);
+});
+
+test('a screw that would protrude and another family’s nut are each replaced', async () => {
+  const wrong = [
+    await lineOf('B-208', { q: 'м12х40' }),
+    await lineOf('B-208', { q: 'сухари kitagawa n-08' }),
+  ];
+  const findings = await check(await lineOf('B-208', { subtype: 'basic' }), ...wrong);
+  expect(findings.filter(({ kind }) => kind === 'unsuitable').map(fixOf)).toEqual([
+    ['-1 Винты M12×40, класс 12.9, 6 шт.', '1 Винты M12×30, класс 12.9, 6 шт.'],
+    ['-1 Сухари (Т-гайки) M12 для Kitagawa N-08', '1 Сухари (Т-гайки) M12 для Kitagawa B-208'],
+  ]);
 });

@@ -7,6 +7,7 @@ import { judgeFor, readCandidates } from './fitting';
 import { presentProduct } from './present';
 import { openRegister, type Register } from './register';
 import { serveChucks, serveProducts } from './routes';
+import { serveSetCheck } from './set-check';
 
 export type { Register };
 
@@ -29,6 +30,7 @@ export async function registerFitment(platform: Platform): Promise<Fitment> {
   const cache = await openRegister(platform);
   serveProducts(platform, cache);
   serveChucks(platform, cache);
+  serveSetCheck(platform, cache);
 
   return {
     register: cache.get,

@@ -327,6 +327,13 @@ CREATE TABLE "points_entries" (
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "saved_chucks" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"chuck" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "consents" ADD CONSTRAINT "consents_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_additions" ADD CONSTRAINT "cart_additions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -345,6 +352,7 @@ ALTER TABLE "plate_scans" ADD CONSTRAINT "plate_scans_user_id_users_id_fk" FOREI
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "paid_goods" ADD CONSTRAINT "paid_goods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_chucks" ADD CONSTRAINT "saved_chucks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cart_lines_user_id_index" ON "cart_lines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "products_position_index" ON "products" USING btree ("position");--> statement-breakpoint
@@ -371,4 +379,5 @@ CREATE INDEX "photos_owner_id_index" ON "photos" USING btree ("owner_id");--> st
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "paid_goods_user_id_index" ON "paid_goods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "points_entries_user_id_id_index" ON "points_entries" USING btree ("user_id","id");--> statement-breakpoint
-CREATE INDEX "points_entries_order_id_index" ON "points_entries" USING btree ("order_id");
+CREATE INDEX "points_entries_order_id_index" ON "points_entries" USING btree ("order_id");--> statement-breakpoint
+CREATE INDEX "saved_chucks_user_id_index" ON "saved_chucks" USING btree ("user_id");

@@ -1,0 +1,43 @@
+import { useState, type ReactNode } from 'react';
+import { addToCart } from '@/api/client/cart';
+import { useRouteQuery } from '@/api/client/queries';
+import { messageOf } from '@/api/client/transport';
+import { cartRoutes, type CartLineView, type Finding } from '@/api/contract/cart';
+import { Button, Notice, Row, toast } from '@/components/ui';
+
+function fixLabel({ kind, fix }: Finding): string {
+  if (kind === 'missing') return 'Добавить';
+  return fix.length > 1 ? 'Заменить' : 'Убрать';
+}
+
+/** Points out an incomplete or wrong set. It adds nothing and blocks nothing by itself. */
+export function SetCheck({ lines }: { lines: CartLineView[] }): ReactNode {
+  const body = { lines: lines.map(({ productId, qty, chuck }) => ({ productId, qty, chuck })) };
+  const findings =
+    useRouteQuery(cartRoutes.checkSet, { body }, { enabled: lines.length > 0 }).data?.items ?? [];
+  const [dismissed, setDismissed] = useState<string[]>([]);
+  return findings
+    .filter(({ id }) => !dismissed.includes(id))
+    .map((finding) => (
+      <Notice
+        key={finding.id}
+        tone={finding.kind === 'missing' ? 'warning' : 'danger'}
+        message={finding.message}
+      >
+        <Row gap="lg" wrap>
+          {finding.fix.length > 0 && (
+            <Button
+              variant="secondary"
+              label={fixLabel(finding)}
+              onPress={() => addToCart(finding.fix).catch((error: unknown) => toast(messageOf(error)))}
+            />
+          )}
+          <Button
+            variant="link"
+            label={finding.kind === 'missing' ? 'У меня есть' : 'Оставить'}
+            onPress={() => setDismissed([...dismissed, finding.id])}
+          />
+        </Row>
+      </Notice>
+    ));
+}
