@@ -137,14 +137,16 @@ export function indexChuckNames<Entry extends NamedChuck>(entries: readonly Entr
     const named = brandsIn(word);
     if (named.length > 0) return named;
     const typed = toLatin(word, 'sound');
-    return unique([...brandBySound.values()]).filter((brand) => toLatin(brand).includes(typed));
+    return unique(entries.map(({ brand }) => brand)).filter((brand) => toLatin(brand).includes(typed));
   }
 
   function search(query: string): Entry[] {
     const words = query.split(/\s+/).filter((word) => word && !/^патрон/i.test(word));
-    const brands = words.flatMap(brandsBegunBy);
+    const brandsByWord = words.map(brandsBegunBy).filter((brands) => brands.length > 0);
     const rest = words.filter((word) => brandsBegunBy(word).length === 0).join(' ');
-    const ofBrand = spellings.filter(({ entry }) => brands.length === 0 || brands.includes(entry.brand));
+    const ofBrand = spellings.filter(({ entry }) =>
+      brandsByWord.every((brands) => brands.includes(entry.brand)),
+    );
     const [look = '', sound = ''] = [toLatin(rest), toLatin(rest, 'sound')].map(keyOf);
     const named = find(query);
     const begun = [

@@ -28,7 +28,7 @@ test.each([
   ['R TA NC PLUS 2|215-66|MAX 5000 MIN-1', 'Schunk ROTA NC plus 2 215-66'],
   ['TANCF|PLUS2|ID 0854120 215-66', 'Schunk ROTA NCF plus 2 215-66'],
   ['SCHUNK|RCTA-SPLUS 2.0|200-52', 'Schunk ROTA-S plus 2.0 200-52'],
-  ['ROTA NCO|210|MAX 95 KN', 'Schunk ROTA NCO 210'],
+  ['ROTA NCO 0856020|0210|MAX 95 KN', 'Schunk ROTA NCO 210'],
   ['CCCP|7100-0009N|FOCT 2675-80', 'GOST 7100-0009'],
 ])('«%s» is %s', (marking, chuck) => {
   const { brand, model, confidence } = name(marking);
@@ -41,6 +41,7 @@ test.each([
   ["another brand's name", 'SAMCHULLY|B-208'],
   ['two models', 'KITAGAWA|B-208|B-210'],
   ['a longer, unlisted name', 'BISON|2405-200 53K'],
+  ['a name that is cut short', 'BISON|2405-200-'],
   ['a series with an unlisted size', 'SCHUNK|ROTA NCO 260|210'],
   ['a size that is a rating', 'SCHUNK|ROTA NCO|MAX 210 KN'],
   ['an older series', 'SCHUNK|ROTA NC PLUS|215-66|2'],

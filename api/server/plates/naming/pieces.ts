@@ -13,9 +13,9 @@ export interface Assembly {
 
 const MIN_WEIGHT = 0.2;
 
-// A series that its own number follows is another model's.
+// A series that its own size follows is another model's. A serial number may follow it.
 const canLead = ({ key, nextWord, isAlone }: Phrase): boolean =>
-  key.length > 1 && !/^\d/.test(nextWord) && (isAlone || key.length > 2 || /^[A-Z]+$/.test(key));
+  key.length > 1 && !/^\d{1,4}(?!\d)/.test(nextWord) && (isAlone || key.length > 2 || /^[A-Z]+$/.test(key));
 
 // A short number amid other text is a rating or a date, and a lone digit numbers a jaw.
 const canEnd = ({ key, isAlone, isFirst }: Phrase): boolean =>

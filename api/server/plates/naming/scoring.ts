@@ -28,7 +28,7 @@ interface Claim {
 }
 
 const OTHER_THINGS = ['CYLINDER', 'BEARING', 'BORING', 'FORMING', 'SOFTJAW', 'HARDJAW', 'TOPJAW'].map(keyOf);
-const OTHER_SIGNS = /\b(MOTOR|LATHE(?! ?CHUCK)|RING|T-?NUTS?)\b|\d ?(HZ|KW)\b|^(JAWS? )?FOR /;
+const OTHER_SIGNS = /\b(MOTOR|LATHE(?! ?CHUCK)|RING|T-?NUTS?)\b|[56]0 ?HZ\b|^(JAWS? )?FOR /;
 const CHUCK_SIGNS = /MAX|CHUCK|R\.? ?P\.? ?M|MIN-?1|\dKN| KN\b|KGF/;
 const SEEN = 0.4;
 const RIVAL_WEIGHT = 3;
@@ -61,11 +61,15 @@ function claimsOf(sightings: Sighting[], lexicon: Lexicon): Claim[] {
 }
 
 /** How strongly one sighting speaks against a claim's name, or against one `part` of it. */
-function objection(claim: Claim, part: string, { mentions, phrases }: Sighting, lexicon: Lexicon): number {
+function objection(claim: Claim, part: string, sighting: Sighting, lexicon: Lexicon): number {
+  const { mentions, phrases } = sighting;
   const own = mentions.find(({ entries }) => entries.includes(claim.entry));
-  // «2405-200 53K» has lost its dash, and «B-21 0» has gained a space.
-  const goesOn = own && lexicon.canGoOn(own.key) && /^\d{1,3}[A-Z]?$/.test(own.phrase.nextWord);
-  if (own) return goesOn ? 0.5 : 0;
+  if (own) {
+    // «2405-200 53K» has lost its dash, «2405-200-» its end, and «B-21 0» has gained a space.
+    const goesOn =
+      /^\d{1,3}[A-Z]?$/.test(own.phrase.nextWord) || sighting.text.endsWith(`${own.phrase.text}-`);
+    return goesOn && lexicon.canGoOn(own.key) ? 0.5 : 0;
+  }
   if (claim.pieces && phrases.some(({ key }) => key === part)) return 0;
   const near = phrases.map(({ key, text }) => {
     const isLonger = key.startsWith(claim.key) && /^\d{2,3}[A-Z]?$/.test(key.slice(claim.key.length));
@@ -115,7 +119,8 @@ export function judge(sightings: Sighting[], lexicon: Lexicon): Judgement {
   }
 
   const scores = claims.map((claim) => {
-    const needed = brands.includes(claim.entry.brand) ? 1.3 : 1.7;
+    // A name that a longer one begins with may have been cut short, so it takes the wider cuts too.
+    const needed = (brands.includes(claim.entry.brand) ? 1.3 : 1.7) + (lexicon.canGoOn(claim.key) ? 0.6 : 0);
     const ratios = (claim.pieces ?? [claim]).map(({ key, support }) => {
       const against = sightings.reduce(
         (sum, one) => sum + one.weight * objection(claim, key, one, lexicon),

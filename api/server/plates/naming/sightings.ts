@@ -33,6 +33,8 @@ const RATING = /^([A-Z]?MAX|SPEED|INPUT|PULL|MASS|SERIAL|NO|ID)(\d.*)?$/;
 const SERIAL_LABEL = /\b[S5] ?\/ ?N/;
 // The «П» after a GOST code comes out as a ninth digit, or as two.
 const ACCURACY_CLASS = /(?<=7[12]0\d-\d{4})([017]|1[17])\b/;
+// «Ø» comes out as a zero.
+const DIAMETER_SIGN = /^0(?=[1-9]\d\d(\d\d)?$)/;
 
 function phraseOf(words: Word[], from: number, to: number, lexicon: Lexicon): Phrase {
   const text = words
@@ -41,7 +43,7 @@ function phraseOf(words: Word[], from: number, to: number, lexicon: Lexicon): Ph
     .join('');
   return {
     text,
-    key: keyOf(text),
+    key: keyOf(text).replace(DIAMETER_SIGN, ''),
     isLabelled: NAME_LABELS.includes(words[from - 1]?.text ?? ''),
     isAlone: words.every((word, at) => (at >= from && at < to) || lexicon.isLabel(word.text)),
     isFirst: words.slice(0, from).every((word) => lexicon.isLabel(word.text)),
