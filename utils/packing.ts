@@ -47,6 +47,8 @@ interface Unit {
   goods: Goods;
   pieces: number;
   weightG: number;
+  /** Worked out once for each box. */
+  fills: Map<Box, Fill>;
 }
 
 /** How much of a box is taken. `slots` and `volume` are shares of it. */
@@ -95,20 +97,26 @@ function piecesInRows({ lengthMm: a, widthMm: b, heightMm: c }: Size, box: Size)
   );
 }
 
-function fillOf({ goods, pieces, weightG }: Unit, box: Box): Fill {
+function fillOf({ goods, pieces, weightG, fills }: Unit, box: Box): Fill {
+  const known = fills.get(box);
+  if (known) return known;
   const inRows = piecesInRows(goods, box);
   const isSmall = inRows >= SMALL_FROM_PIECES;
   const loose = volumeOf(goods) / (volumeOf(box) * MIXED_VOLUME_SHARE);
-  return {
+  const fill = {
     weightG,
     slots: isSmall ? 0 : pieces / inRows,
     volume: pieces * (isSmall ? Math.max(loose, 1 / inRows) : Math.min(loose, 1 / inRows)),
   };
+  fills.set(box, fill);
+  return fill;
+}
+
+function times(left: number, needed: number): number {
+  return needed === 0 ? Infinity : Math.floor(left / needed + ROUNDING);
 }
 
 function roomFor(one: Fill, box: Box, taken: Fill): number {
-  const times = (left: number, needed: number): number =>
-    needed === 0 ? Infinity : Math.floor(left / needed + ROUNDING);
   return Math.min(
     times(box.maxLoadG - taken.weightG, one.weightG),
     times(1 - taken.slots, one.slots),
@@ -120,10 +128,14 @@ const capacity = (unit: Unit, box: Box): number => roomFor(fillOf(unit, box), bo
 
 function withUnits(load: Load, unit: Unit, count: number): Load {
   const one = fillOf(unit, load.box);
-  const more = (part: keyof Fill): number => load.fill[part] + one[part] * count;
+  const { weightG, slots, volume } = load.fill;
   return {
     ...load,
-    fill: { weightG: more('weightG'), slots: more('slots'), volume: more('volume') },
+    fill: {
+      weightG: weightG + one.weightG * count,
+      slots: slots + one.slots * count,
+      volume: volume + one.volume * count,
+    },
     units: [...load.units, { unit, count }],
   };
 }
@@ -162,13 +174,13 @@ function packInto(boxes: Box[], units: Unit[]): PackedBoxes[] {
     let left = (unit.goods.qty * unit.goods.piecesPerSet) / unit.pieces;
     const box = boxes.reduce((best, other) => (capacity(unit, other) > capacity(unit, best) ? other : best));
     const spare: Load = { box, count: left, fill: EMPTY, units: [] };
-    loads = [...loads, spare]
-      .flatMap((load) => {
-        const topped = topUp(load, unit, left);
-        left -= topped.placed;
-        return topped.loads;
-      })
-      .filter((load) => load.units.length > 0);
+    const next: Load[] = [];
+    for (const load of [...loads, spare]) {
+      const topped = topUp(load, unit, left);
+      left -= topped.placed;
+      next.push(...topped.loads);
+    }
+    loads = next.filter((load) => load.units.length > 0);
   }
 
   return loads.map((load) => {
@@ -197,8 +209,13 @@ export function pack(goods: readonly Goods[], shopBoxes: readonly Box[], limits:
 
   const units: Unit[] = [];
   for (const one of goods) {
-    const set = { goods: one, pieces: one.piecesPerSet, weightG: one.weightG };
-    const piece = { goods: one, pieces: 1, weightG: Math.ceil(one.weightG / one.piecesPerSet) };
+    const set = { goods: one, pieces: one.piecesPerSet, weightG: one.weightG, fills: new Map() };
+    const piece = {
+      goods: one,
+      pieces: 1,
+      weightG: Math.ceil(one.weightG / one.piecesPerSet),
+      fills: new Map(),
+    };
     const unit = [set, piece].find((candidate) => boxes.some((box) => capacity(candidate, box) > 0));
     if (!unit) {
       const isBeyondCarrier = piece.weightG >= limits.maxWeightG || !isWithin(one, limits);

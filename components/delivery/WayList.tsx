@@ -41,17 +41,25 @@ export function WayRow({ title, detail, price, marks, checked = false, onPress }
         <Icon name="danger" color="muted" />
       )}
       <Stack gap="xs" grow>
-        <Row wrap justify="space-between" gap="xs">
-          <Text variant={onPress ? 'strong' : 'body'} color={onPress ? 'text' : 'muted'}>
+        <Row align="flex-start">
+          <Text variant={onPress ? 'strong' : 'body'} color={onPress ? 'text' : 'muted'} grow>
             {title}
           </Text>
-          {!!price && <Text variant="strong">{price}</Text>}
+          {!!price && (
+            <Text variant="strong" style={{ flexShrink: 0 }}>
+              {price}
+            </Text>
+          )}
         </Row>
         <Text variant="small" color="muted">
           {detail}
         </Text>
-        {marks?.cheapest && <Badge tone="success" icon="points" label="Дешевле всех" />}
-        {marks?.fastest && <Badge tone="success" icon="clock" label="Быстрее всех" />}
+        {(marks?.cheapest || marks?.fastest) && (
+          <Row wrap>
+            {marks.cheapest && <Badge tone="success" icon="points" label="Дешевле всех" />}
+            {marks.fastest && <Badge tone="success" icon="clock" label="Быстрее всех" />}
+          </Row>
+        )}
       </Stack>
     </Row>
   );

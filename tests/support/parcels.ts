@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import type { CarrierMethod, DeliveryMode } from '@/api/contract/delivery';
-import { deliveryRoutes } from '@/api/contract/delivery';
+import { deliveryRoutes, type CarrierMethod, type DeliveryMode } from '@/api/contract/delivery';
 import type { ParcelItem } from '@/api/server/delivery/parcel';
 import { latestShipment } from '@/api/server/delivery/shipment-state';
 import type { TestShop, TestUser } from './shop';
 
 export const RECIPIENT = { name: 'Кладовщик цеха', phone: '8 (912) 345-67-89' };
+export const BOOKING_CALLS = {
+  courier_network: /\/v2\/orders$/,
+  freight: /\/v2\/request\.json/,
+  post: /\/2\.0\/user\/backlog/,
+};
 export const DOOR = { line: 'ул Мира, д 5', postalCode: null };
 
 /** Sets of steel jaws that weigh this much together, none of them over 10 kg. */
