@@ -16,7 +16,7 @@ export interface MountingFacts {
   gaps: string[];
 }
 
-/** The sheet's whole wording, apart from its layout. */
+/** The sheet's whole wording, which the screen and the PDF only lay out. */
 export interface MountingSheet {
   subject: string;
   warnings: string[];
@@ -24,6 +24,8 @@ export interface MountingSheet {
   figures: { label: string; value: string }[];
   procedures: { title: string; steps: string[] }[];
 }
+
+export const SHEET_TITLE = 'Монтажный лист';
 
 const BORING_STEPS = [
   'Поставьте кулачки так, чтобы зажим приходился на середину их хода.',

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useCart } from '@/api/client/cart';
 import { useKit } from '@/api/client/products';
@@ -12,6 +11,7 @@ import { FitBadge } from '../catalog/FitNotice';
 import { StockBadge } from '../catalog/ProductRow';
 import { TYPE_TITLES } from '../catalog/wording';
 import { Button, Checkbox, Divider, Notice, QueryState, Row, space, Stack, Text } from '../ui';
+import { MountingSheetLink } from './MountingSheetLink';
 
 interface Props {
   chuck: ChuckRef;
@@ -80,12 +80,7 @@ function Parts({ chuck, jaw, kit }: Props & { kit: Kit }): ReactNode {
         disabled={chosen.length === 0}
         onPress={() => addWithToast(chosen.map(({ product, qty }) => ({ product, qty, chuck })))}
       />
-      <Button
-        variant="link"
-        icon="document"
-        label="Монтажный лист"
-        onPress={() => router.push({ pathname: '/mounting-sheet', params: { jawId: jaw.id, ...chuck } })}
-      />
+      <MountingSheetLink jawId={jaw.id} chuck={chuck} />
     </Stack>
   );
 }

@@ -1,10 +1,12 @@
+import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useMountingSheet } from '@/api/client/mounting-sheet';
-import type { MountingSheet } from '@/utils/mounting-sheet';
+import { mountingSheetPdfUrl, useMountingFacts } from '@/api/client/mounting-sheet';
+import { composeMountingSheet, SHEET_TITLE, type MountingSheet } from '@/utils/mounting-sheet';
 import { useChuckParam } from '../catalog/params';
 import { DrawingView } from '../drawings/DrawingView';
-import { Card, Facts, Notice, QueryState, Row, Screen, Section, Text } from '../ui';
+import { SHARE_LABEL, sharePdf } from '../orders/pdf/share-pdf';
+import { Button, Card, ErrorNotice, Facts, Notice, QueryState, Row, Screen, Section, Text } from '../ui';
 
 function Contents({ subject, warnings, drawing, figures, procedures }: MountingSheet): ReactNode {
   return (
@@ -39,10 +41,18 @@ function Contents({ subject, warnings, drawing, figures, procedures }: MountingS
 
 export function MountingSheetScreen(): ReactNode {
   const { jawId } = useLocalSearchParams<{ jawId: string }>();
-  const query = useMountingSheet(jawId, useChuckParam() ?? {});
+  const query = { jawId, ...useChuckParam() };
+  const facts = useMountingFacts(query);
+  const share = useMutation({ mutationFn: () => sharePdf(mountingSheetPdfUrl(query), `${SHEET_TITLE}.pdf`) });
+  const footer = facts.data && (
+    <>
+      <ErrorNotice error={share.error} />
+      <Button icon="share" label={SHARE_LABEL} loading={share.isPending} onPress={share.mutate} />
+    </>
+  );
   return (
-    <Screen title="Монтажный лист">
-      <QueryState query={query}>{(sheet) => <Contents {...sheet} />}</QueryState>
+    <Screen title={SHEET_TITLE} footer={footer}>
+      <QueryState query={facts}>{(known) => <Contents {...composeMountingSheet(known)} />}</QueryState>
     </Screen>
   );
 }

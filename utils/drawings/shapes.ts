@@ -29,7 +29,7 @@ export interface Box {
   height: number;
 }
 
-/** Shapes in the order of painting, with no colours: the theme brings them. */
+/** Shapes in the order of painting, with no colours: the screen and the PDF bring their own. */
 export interface Drawing {
   box: Box;
   shapes: Shape[];

@@ -1,5 +1,4 @@
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import type { Piscina } from 'piscina';
 import { orderRoutes, type Order } from '@/api/contract/orders';
 import { routeUrl } from '@/api/contract/route';
 import { formatMoney } from '@/utils/money';
@@ -8,8 +7,8 @@ import { onlyRow, type Db } from '../platform/database';
 import { found } from '../platform/errors';
 import type { Job } from '../platform/jobs';
 import type { Platform } from '../platform/platform';
-import { workerFile } from '../platform/worker-file';
 import { invoiceTitle, type Invoice } from './invoice';
+import { createPdfRenderer } from './renderer';
 import { documents, type DocumentRow } from './tables';
 
 export type { Invoice };
@@ -23,25 +22,10 @@ export interface Documents {
 
 const mailJob: Job<{ id: string }> = { name: 'mail-invoice' };
 const NOT_FOUND = 'Документ не найден или ссылка устарела. Откройте его из заказа';
-const WORKER_IDLE_MS = 60_000;
 
 export async function registerDocuments(platform: Platform): Promise<Documents> {
   const { db, http, jobs, files, mail, signer, clock } = platform;
-  let pool: Promise<Piscina> | undefined;
-  platform.onClose(async () => (await pool)?.destroy());
-
-  async function render(invoice: Invoice): Promise<Uint8Array> {
-    pool ??= import('piscina').then(
-      ({ Piscina }) =>
-        new Piscina({
-          ...workerFile('documents/pdf'),
-          minThreads: 0,
-          maxThreads: 1,
-          idleTimeout: WORKER_IDLE_MS,
-        }),
-    );
-    return (await pool).run(invoice);
-  }
+  const render = createPdfRenderer(platform);
 
   async function storeOnce({ id, invoice }: DocumentRow): Promise<string | null> {
     const key = `documents/${id}-${crypto.randomUUID()}.pdf`;
@@ -86,17 +70,15 @@ export async function registerDocuments(platform: Platform): Promise<Documents> 
   return {
     async issueInvoice(tx, orderId, invoice, mailTo) {
       const id = crypto.randomUUID();
-      await tx
-        .insert(documents)
-        .values({
-          id,
-          orderId,
-          kind: 'invoice',
-          title: invoiceTitle(invoice),
-          invoice,
-          mailTo,
-          issuedAt: clock.now(),
-        });
+      await tx.insert(documents).values({
+        id,
+        orderId,
+        kind: 'invoice',
+        title: invoiceTitle(invoice),
+        invoice,
+        mailTo,
+        issuedAt: clock.now(),
+      });
       await jobs.send(tx, mailJob, { id });
     },
     async listFor(reader, orderIds) {

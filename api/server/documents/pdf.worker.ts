@@ -3,6 +3,7 @@ import pdfmake from 'pdfmake';
 import QRCode from 'qrcode';
 import { paymentString, type Invoice } from './invoice';
 import { invoiceLayout } from './invoice-layout';
+import { mountingSheetLayout, type PrintedSheet } from './mounting-sheet';
 
 const font = (name: string): string =>
   createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
@@ -12,7 +13,10 @@ pdfmake.addFonts({ DejaVu: FONTS });
 pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy((file) => Object.values(FONTS).includes(file));
 
-export default async function renderInvoice(invoice: Invoice): Promise<Uint8Array> {
-  const qrImage = await QRCode.toDataURL(paymentString(invoice), { scale: 6, margin: 3 });
-  return pdfmake.createPdf(invoiceLayout(invoice, qrImage)).getBuffer();
+export type PdfTask = Invoice | PrintedSheet;
+
+export default async function renderPdf(task: PdfTask): Promise<Uint8Array> {
+  if ('sheet' in task) return pdfmake.createPdf(mountingSheetLayout(task)).getBuffer();
+  const qrImage = await QRCode.toDataURL(paymentString(task), { scale: 6, margin: 3 });
+  return pdfmake.createPdf(invoiceLayout(task, qrImage)).getBuffer();
 }

@@ -4,6 +4,7 @@ import type { ProductRow } from '../catalog/tables';
 import type { Db } from '../platform/database';
 import type { Platform } from '../platform/platform';
 import { judgeFor, readCandidates } from './fitting';
+import { serveMountingSheets } from './mounting-sheets';
 import { presentProduct } from './present';
 import { openRegister, type Register } from './register';
 import { serveChucks, serveProducts } from './routes';
@@ -31,6 +32,7 @@ export async function registerFitment(platform: Platform): Promise<Fitment> {
   serveProducts(platform, cache);
   serveChucks(platform, cache);
   serveSetCheck(platform, cache);
+  serveMountingSheets(platform, cache);
 
   return {
     register: cache.get,
