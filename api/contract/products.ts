@@ -78,6 +78,8 @@ export function unitOf(item: Pick<Product, 'type' | 'piecesPerSet'>): string {
   return item.type === 'screw' ? 'упак' : 'компл';
 }
 
+const millimetres = z.coerce.number<number>().positive().max(5000);
+
 export const productFilters = z
   .object({
     q: z.string().trim().max(200),
@@ -87,6 +89,10 @@ export const productFilters = z
     chuckInch: z.coerce.number<number>().int().min(1).max(100),
     material,
     inStock: queryFlag,
+    thread: z.string().max(8),
+    lengthMm: millimetres,
+    tongueMm: millimetres,
+    pinMm: millimetres,
   })
   .partial();
 export type ProductFilters = z.infer<typeof productFilters>;

@@ -1,9 +1,11 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { chuckRoutes } from '@/api/contract/chucks';
 import { ApiError } from '@/api/contract/errors';
-import { isJaw, JAW_TYPES, productRoutes, type Product } from '@/api/contract/products';
+import { facetRoutes } from '@/api/contract/facets';
+import { isJaw, JAW_TYPES, productRoutes, type Product, type ProductFilters } from '@/api/contract/products';
+import type { ChuckRef } from '@/utils/fit/chuck';
 import { fitOf, openQuestions } from '@/utils/fit/jaws';
-import { isOnSale, matchesFilters } from '../catalog/filters';
+import { countFacets, isOnSale, matchesFilters } from '../catalog/filters';
 import { products, type ProductRow } from '../catalog/tables';
 import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
@@ -25,6 +27,13 @@ function splitQuery(query: string, register: Register): { chuck: KnownChuck | nu
   };
 }
 
+interface Narrowed {
+ register: Register;
+ filters: ProductFilters;
+ judge?: ReturnType<typeof judgeFor>;
+ fitting?: SQL;
+}
+
 export function serveProducts({ http, db, photos }: Platform, cache: SharedCache<Register>): void {
   const byId = db
     .select()
@@ -34,19 +43,27 @@ export function serveProducts({ http, db, photos }: Platform, cache: SharedCache
   const requireProduct = async (id: string): Promise<ProductRow> =>
     found((await byId.execute({ id }))[0], 'Товар не найден');
 
-  http.handle(productRoutes.listProducts, async ({ query }) => {
+  /** Narrows a query to what fits the chuck that it gives or names. */
+  async function narrow(query: ProductFilters & ChuckRef): Promise<Narrowed> {
     const register = await cache.get();
     const given = register.resolve(query);
     const { chuck, words } = given ? { chuck: given, words: query.q } : splitQuery(query.q ?? '', register);
-    const candidates = chuck ? await readCandidates(db, chuck) : [];
-    const judge = chuck && judgeFor(chuck, candidates);
-    const fitting = judge
-      ? inArray(
-          products.id,
-          candidates.filter(judge).map(({ id }) => id),
-        )
-      : undefined;
-    const where = and(matchesFilters({ ...query, q: words }), fitting);
+    const filters = { ...query, q: words };
+    if (!chuck) return { register, filters };
+    const candidates = await readCandidates(db, chuck);
+    const judge = judgeFor(chuck, candidates);
+    const ids = candidates.filter(judge).map(({ id }) => id);
+    return { register, filters, judge, fitting: inArray(products.id, ids) };
+  }
+
+  http.handle(facetRoutes.countProducts, async ({ query }) => {
+    const { filters, fitting } = await narrow(query);
+    return countFacets(db, filters, fitting);
+  });
+
+  http.handle(productRoutes.listProducts, async ({ query }) => {
+    const { register, filters, judge, fitting } = await narrow(query);
+    const where = and(matchesFilters(filters), fitting);
     const [rows, total] = await Promise.all([
       db
         .select()
