@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { eraseAccount, signOut, useSession } from '@/api/client/session';
 import { useShop } from '@/api/client/shop';
 import { Button, confirm, ErrorNotice, List, ListRow, Screen, Stack, Text } from '../ui';
@@ -18,6 +19,7 @@ const ERASURE = {
 
 export function ProfileScreen(): ReactNode {
   const email = useSession(({ account }) => account?.email);
+  const hasOffice = useSession(({ account }) => account?.role === 'manager') && Platform.OS === 'web';
   const isDemo = Boolean(useShop().data?.demo);
   const leave = useMutation({ mutationFn: signOut });
   const erase = useMutation({ mutationFn: eraseAccount });
@@ -25,6 +27,9 @@ export function ProfileScreen(): ReactNode {
     <RequireAccount title="Профиль" reason="В профиле хранятся заказы, счета и реквизиты.">
       <Screen title="Профиль" banner={<Text color="onChromeMuted">{email}</Text>}>
         <List>
+          {hasOffice && (
+            <ListRow icon="list" title="Кабинет менеджера" onPress={() => router.push('/office')} />
+          )}
           <ListRow icon="box" title="Заказы" onPress={() => router.push('/orders')} />
           <ListRow icon="wrench" title="Моя оснастка" onPress={() => router.push('/tooling')} />
           <ListRow icon="company" title="Реквизиты" onPress={() => router.push('/companies')} />

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useRouteQuery } from '@/api/client/queries';
 import { chuckRoutes } from '@/api/contract/chucks';
+import { toolingRoutes } from '@/api/contract/tooling';
 import type { ChuckRef } from '@/utils/fit/chuck';
 import { formatDiameter } from '@/utils/format';
 import {
@@ -14,6 +15,7 @@ import {
   QueryState,
   Row,
   SearchField,
+  Section,
   Sheet,
   space,
   Stack,
@@ -21,21 +23,30 @@ import {
 } from '../ui';
 import { NO_CHUCK } from './params';
 
-function ChuckSearch({ onPick }: { onPick(chuckModelId: string): void }): ReactNode {
+function ChuckSearch({ onPick }: { onPick(chuck: ChuckRef): void }): ReactNode {
   const [q, setQ] = useState('');
   const models = useRouteQuery(
     chuckRoutes.listChuckModels,
     { query: { q, limit: 40 } },
     { keepPrevious: true },
   );
+  const saved = useRouteQuery(toolingRoutes.listChucks, {}, { offline: true }).data?.items ?? [];
   return (
     <>
+      {saved.length > 0 && (
+        <Section title="Моя оснастка">
+          <List>
+            {saved.map(({ id, title, chuck }) => (
+              <ListRow key={id} title={title} onPress={() => onPick(chuck)} />
+            ))}
+          </List>
+        </Section>
+      )}
       <SearchField
         label="Марка или модель патрона"
         placeholder="Например, B-208"
         value={q}
         onChangeText={setQ}
-        autoFocus
       />
       <QueryState query={models}>
         {({ items }) =>
@@ -52,7 +63,7 @@ function ChuckSearch({ onPick }: { onPick(chuckModelId: string): void }): ReactN
                   key={id}
                   title={`${brand} ${model}`}
                   subtitle={formatDiameter(diameterMm)}
-                  onPress={() => onPick(id)}
+                  onPress={() => onPick({ chuckModelId: id })}
                 />
               ))}
             </List>
@@ -93,9 +104,9 @@ function ChosenChuck({ chuck }: { chuck: ChuckRef }): ReactNode {
 /** Puts a chuck into the screen's address, shows it, and takes it out again. */
 export function ChuckChoice({ chuck, label }: { chuck: ChuckRef | null; label: string }): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  function pick(chuckModelId: string): void {
+  function pick(picked: ChuckRef): void {
     setOpen(false);
-    router.setParams({ chuckModelId });
+    router.setParams(picked);
   }
   if (chuck) return <ChosenChuck chuck={chuck} />;
   return (

@@ -7,7 +7,20 @@ import { formatCount } from '@/utils/format';
 import { MAX_POINTS_PERCENT, tierFor } from '@/utils/points';
 import { SEARCH_FIELD, TYPE_TITLES } from '../catalog/wording';
 import { ProductDrawing } from '../drawings/ProductDrawing';
-import { Button, Card, Icon, Row, Screen, SearchField, Section, Stack, Text, Touchable } from '../ui';
+import {
+  Button,
+  Card,
+  Icon,
+  List,
+  ListRow,
+  Row,
+  Screen,
+  SearchField,
+  Section,
+  Stack,
+  Text,
+  Touchable,
+} from '../ui';
 
 const SECTIONS: { title: string; rows: ProductType[][] }[] = [
   {
@@ -100,6 +113,14 @@ export function HomeScreen(): ReactNode {
   );
   return (
     <Screen title="Кулачки для токарных патронов" banner={banner}>
+      <List>
+        <ListRow
+          icon="wrench"
+          title="Моя оснастка"
+          subtitle="Ваши патроны и повтор заказа"
+          onPress={() => router.push('/tooling')}
+        />
+      </List>
       {SECTIONS.map(({ title, rows }) => (
         <Section key={title} title={title}>
           {rows.map((types) => (

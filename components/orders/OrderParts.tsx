@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { Order } from '@/api/contract/orders';
 import { LineFit } from '@/components/cart/LineFit';
 import { Total } from '@/components/cart/Total';
+import { OrderLineSheetLink } from '@/components/kits/MountingSheetLink';
 import { Card, Facts, List, Row, Section, Stack, Text } from '@/components/ui';
 import { formatMoney } from '@/utils/money';
 import { formatDay, formatMoment } from '@/utils/moscow-time';
@@ -46,6 +47,7 @@ export function Contents({ order }: { order: Order }): ReactNode {
             <Stack key={index} padding="lg" gap="xs">
               <Text variant="strong">{line.name}</Text>
               <LineFit fit={line.fit} chuckTitle={line.chuckTitle} />
+              {line.chuck && <OrderLineSheetLink productId={line.productId} chuck={line.chuck} />}
               <Row justify="space-between">
                 <Text variant="small" color="muted">
                   {line.qty} {line.unit}. × {formatMoney(line.priceKopecks)}

@@ -27,7 +27,11 @@ const LISTED_ORDER: string[] = [...productType.options, ...subtype.options];
 
 export function matchesFilters(filters: ProductFilters): SQL | undefined {
   const chosen = facet.options.filter((name) => filters[name]);
-  return and(isOnSale, filters.q ? matchesWords(filters.q) : undefined, ...chosen.map((name) => eq(VALUES[name], filters[name])));
+  return and(
+    isOnSale,
+    filters.q ? matchesWords(filters.q) : undefined,
+    ...chosen.map((name) => eq(VALUES[name], filters[name])),
+  );
 }
 
 function inShownOrder(one: { value: string }, other: { value: string }): number {
@@ -44,7 +48,9 @@ export async function countFacets(db: Db, filters: ProductFilters, within?: SQL)
       .from(products)
       .where(and(within, matchesFilters({ ...filters, [name]: undefined })))
       .groupBy(VALUES[name]);
-    return rows.flatMap((row) => (row.value === null ? [] : { ...row, value: String(row.value) })).sort(inShownOrder);
+    return rows
+      .flatMap((row) => (row.value === null ? [] : { ...row, value: String(row.value) }))
+      .sort(inShownOrder);
   }
   const counted = await Promise.all(facet.options.map(async (name) => [name, await countBy(name)]));
   return Object.fromEntries(counted) as FacetCounts;

@@ -28,10 +28,10 @@ function splitQuery(query: string, register: Register): { chuck: KnownChuck | nu
 }
 
 interface Narrowed {
- register: Register;
- filters: ProductFilters;
- judge?: ReturnType<typeof judgeFor>;
- fitting?: SQL;
+  register: Register;
+  filters: ProductFilters;
+  judge?: ReturnType<typeof judgeFor>;
+  fitting?: SQL;
 }
 
 export function serveProducts({ http, db, photos }: Platform, cache: SharedCache<Register>): void {
