@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { orderRoutes } from '@/api/contract/orders';
 import { addProduct, putInCart, saveCompany } from '@/tests/support/ordering';
 import type { TestShop, TestUser } from '@/tests/support/shop';
 import { expect, test } from './fixtures';
@@ -147,4 +148,30 @@ test('a manager edits the warehouse and the boxes', async ({ shop, managerPage: 
   await see(office, 'Коробки сохранены');
   const { warehouse, boxes } = await shop.delivery.settings.get();
   expect([warehouse?.hours, boxes.at(-1)?.maxLoadG]).toEqual(['Пн–Пт 8:00–17:00', 85_500]);
+});
+
+test('a manager grants deferred payment, and edits the shop’s settings', async ({
+  shop,
+  buyer,
+  managerPage: office,
+}) => {
+  await office.goto('/office');
+  await press(office, 'Настройки');
+  await office.getByLabel('Почта, с которой входит покупатель').fill(buyer.email);
+  await office.getByLabel('Дней отсрочки').fill('14');
+  await office.getByLabel('Рабочие выходные').fill('30.02.2028');
+  await press(office, 'Сохранить: производственный календарь');
+  await see(office, 'Пишите даты так');
+  await office.getByLabel('Рабочие выходные').fill('20.02.2027, 26.2.28');
+  for (const form of [
+    'отсрочка платежа',
+    'условия продажи',
+    'производственный календарь',
+    'реквизиты продавца',
+  ]) {
+    await press(office, `Сохранить: ${form}`);
+    await see(office, `Сохранено: ${form}`);
+  }
+  expect(await buyer.call(orderRoutes.getCheckoutTerms)).toEqual({ deferralDays: 14 });
+  expect((await shop.platform.settings.calendar.get()).workingWeekends).toEqual(['2027-02-20', '2028-02-26']);
 });

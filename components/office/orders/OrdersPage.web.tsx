@@ -78,12 +78,20 @@ export default function OrdersPage(): ReactNode {
   });
   const turn = (pages: number): void => setView({ filter, number, offset: offset + pages * PAGE });
   const actions = (
-    <Button
-      variant="onChrome"
-      icon="truck"
-      label="Склад и коробки"
-      onPress={() => router.push('/office/delivery')}
-    />
+    <Row>
+      <Button
+        variant="onChrome"
+        icon="truck"
+        label="Склад и коробки"
+        onPress={() => router.push('/office/delivery')}
+      />
+      <Button
+        variant="onChrome"
+        icon="filters"
+        label="Настройки"
+        onPress={() => router.push('/office/settings')}
+      />
+    </Row>
   );
 
   return (
