@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { deliveryRoutes, type CarrierMethod, type DeliveryMode } from '@/api/contract/delivery';
+import type { MeasuredBox } from '@/api/contract/shipments';
 import type { ParcelItem } from '@/api/server/delivery/parcel';
 import { latestShipment } from '@/api/server/delivery/shipment-state';
 import type { TestShop, TestUser } from './shop';
@@ -56,7 +57,7 @@ export async function keptDelivery(
   return {
     orderId,
     shipment: async () => (await latestShipment(shop.db, orderId))!,
-    async book() {
+    async book(measured?: MeasuredBox[]) {
       const terms = await shop.delivery.settings.get();
       const seller = await shop.platform.settings.seller.get();
       const consignment = {
@@ -65,7 +66,9 @@ export async function keptDelivery(
         buyer: { company: 'ООО «Завод»', inn: '7700000016' },
         items,
       };
-      await shop.db.transaction((tx) => shop.delivery.dispatch.book(tx, consignment, { terms, seller }));
+      await shop.db.transaction((tx) =>
+        shop.delivery.dispatch.book(tx, consignment, { terms, seller }, measured),
+      );
     },
   };
 }

@@ -4,7 +4,7 @@ import { DOOR, jawsWeighing, RECIPIENT } from '@/tests/support/parcels';
 import { shopForThisFile } from '@/tests/support/shop-for-file';
 import { DAY_MS, HOUR_MS } from '@/utils/moscow-time';
 
-const shop = await shopForThisFile();
+const shop = await shopForThisFile({ POCHTA_DAILY_CALLS: '100' });
 const buyer = await shop.signIn();
 const standIns = shop.services.carriers;
 const CITY = { city: 'Екатеринбург' };
@@ -91,6 +91,22 @@ test('a slow carrier holds nothing back, and its late answer fills in', async ()
   expect(performance.now() - started).toBeLessThan(3200);
   expect(first.unavailable).toMatchObject([{ method: 'freight', kind: 'pending' }]);
   await expect.poll(async () => priced(await quoteFor(7)), { timeout: 20_000 }).toContain('freight');
+});
+
+test('quotes stop at their share of the post’s daily quota, and the others go on', async () => {
+  const before = standIns.post.requests.length;
+  for (let grams = 1000; grams < 1020; grams++) await quoteFor(grams / 1000);
+  expect((await quoteFor(2)).unavailable).toMatchObject([{ method: 'post', kind: 'no_price' }]);
+  expect(standIns.post.requests.length - before).toBeLessThanOrEqual(60);
+});
+
+test('until a manager describes the warehouse, it has no address and no carrier has a price', async () => {
+  const { settings } = shop.delivery;
+  const { warehouse } = await settings.get();
+  await settings.saveWarehouse(null!, buyer);
+  const [quote, start] = [await quoteFor(2), await buyer.call(deliveryRoutes.getDeliveryStart)];
+  await settings.saveWarehouse(warehouse!, buyer);
+  expect([priced(quote), start.pickup.warehouse]).toEqual([['pickup'], null]);
 });
 
 test('a held quote is good for its buyer, its goods and its postcode, and not for long', async () => {

@@ -1,4 +1,5 @@
 import { and, eq, gt, lte } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { HOUR_MS, MINUTE_MS } from '@/utils/moscow-time';
 import type { Platform } from '../platform/platform';
 import type { Answer, Carrier, QuoteRequest } from './carrier';
@@ -24,6 +25,8 @@ export interface Rates {
 
 export function createRates({ db, clock, limits, jobs, log }: Platform, connections: Connections): Rates {
   const asking = new Map<string, Promise<Rate>>();
+  // A stored answer never changes before it expires, so a process may remember what it has read.
+  const remembered = new LRUCache<string, { answer: Answer; expiresAt: Date }>({ max: 5000 });
   const after = (ms: number): Date => new Date(clock.now().getTime() + ms);
 
   /** Null when the carrier failed or is over its quota. */
@@ -44,6 +47,7 @@ export function createRates({ db, clock, limits, jobs, log }: Platform, connecti
       .select()
       .from(carrierRates)
       .where(and(eq(carrierRates.key, key), gt(carrierRates.expiresAt, clock.now())));
+    if (cached?.answer) remembered.set(key, { ...cached, answer: cached.answer });
     if (cached) return cached.answer ?? PENDING;
 
     const claim = { answer: null, expiresAt: after(CLAIM_MS) };
@@ -80,6 +84,8 @@ export function createRates({ db, clock, limits, jobs, log }: Platform, connecti
         [placeFields(to.place), to.mode, to.pointCode, to.postalCode],
         [request.boxes, request.valueKopecks, request.shipDay],
       );
+      const known = remembered.get(key);
+      if (known && known.expiresAt > clock.now()) return known.answer;
       const rate =
         asking.get(key) ??
         load(key, carrier, request, userId)

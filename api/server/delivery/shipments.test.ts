@@ -82,6 +82,19 @@ test.each(CARRIER_METHODS)('%s: a lost reply leaves one shipment', async (method
   expect(heldBy(method, shipment.reference)).toHaveLength(1);
 });
 
+test('an order that CDEK accepts and then finds invalid fails with its reason, and can be booked again', async () => {
+  const order = await keptDelivery(shop, buyer, 'courier_network');
+  await order.book([{ lengthMm: 300, widthMm: 200, heightMm: 150, weightG: 40_000 }]);
+  expect(await settled(order)).toMatchObject({
+    state: 'failed',
+    trackingNos: [],
+    problem: expect.stringContaining('Вес'),
+  });
+  expect((await shop.delivery.readShipmentState(shop.db, order.orderId)).prompt).toBe('problem');
+  await order.book();
+  expect((await settled(order)).state).toBe('booked');
+});
+
 test('a request that never arrived is sent again, but only once it cannot be on its way', async () => {
   const order = await keptDelivery(shop, buyer, 'courier_network');
   standIns.courier_network.fail({ kind: 'drop', path: BOOKING_CALLS.courier_network, times: 1 });
