@@ -6,6 +6,7 @@ import { RequireAccount } from '@/components/account/RequireAccount';
 import { DeliveryStatus } from '@/components/delivery/DeliveryStatus';
 import { Button, Notice, QueryState, Screen, Section } from '@/components/ui';
 import { Contents, Summary } from './OrderParts';
+import { OrderSpares } from './OrderSpares';
 
 const WAITS = { fit: 'сверит размеры с вашим патроном', delivery_price: 'рассчитает доставку' };
 
@@ -24,6 +25,7 @@ function Details({ order }: { order: Order }): ReactNode {
         <DeliveryStatus orderId={order.id} />
       </Section>
       <Contents order={order} />
+      <OrderSpares lines={order.lines} />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { and, arrayContains, eq, inArray, or } from 'drizzle-orm';
-import { isJaw, JAW_TYPES } from '@/api/contract/products';
+import { and, arrayContains, eq, or, sql, type SQL } from 'drizzle-orm';
+import { isJaw } from '@/api/contract/products';
 import { fixtureFits, nutFits, screwFits } from '@/utils/fit/accessories';
 import { fitOf, type Fit, type Jaw } from '@/utils/fit/jaws';
 import { isOnSale } from '../catalog/filters';
@@ -12,31 +12,57 @@ export function jawOf(row: ProductRow): Jaw {
   return { serration, slotMm, bolt, spacingMm, diameterMm, jawCount: piecesPerSet, listedModelIds };
 }
 
-/** The products on sale that could fit the chuck. The rules judge them: the query only narrows. */
-export function readCandidates(
-  db: Db,
-  { diameterMm, modelId, slotFamily, bolt }: KnownChuck,
-): Promise<ProductRow[]> {
-  const couldFit = or(
-    eq(products.type, 'boring_fixture'),
-    diameterMm ? and(inArray(products.type, JAW_TYPES), eq(products.diameterMm, diameterMm)) : undefined,
-    modelId ? arrayContains(products.listedModelIds, [modelId]) : undefined,
+function readOnSale(db: Db, ...anyOf: (SQL | undefined)[]): Promise<ProductRow[]> {
+  return db
+    .select()
+    .from(products)
+    .where(and(isOnSale, or(sql`false`, ...anyOf)))
+    .orderBy(products.position);
+}
+
+function couldBeAccessory({ diameterMm, slotFamily, bolt }: KnownChuck): SQL | undefined {
+  const size = (name: string): SQL => sql`(${products.sizes} ->> ${name})::float`;
+  const takesDiameter = sql`${diameterMm}::float between ${size('chuckMinMm')} and ${size('chuckMaxMm')}`;
+  return or(
+    and(eq(products.type, 'boring_fixture'), takesDiameter),
     slotFamily ? eq(products.slotFamily, slotFamily) : undefined,
     bolt ? and(eq(products.type, 'screw'), eq(products.bolt, bolt)) : undefined,
   );
-  return db.select().from(products).where(and(isOnSale, couldFit)).orderBy(products.position);
+}
+
+/** The accessories on sale that could fit the chuck. The rules judge them: the query only narrows. */
+export function readAccessories(db: Db, chuck: KnownChuck): Promise<ProductRow[]> {
+  return readOnSale(db, couldBeAccessory(chuck));
+}
+
+/** The same with the jaws, which are far more. */
+export function readCandidates(db: Db, chuck: KnownChuck): Promise<ProductRow[]> {
+  const { diameterMm, slotMm, jawCount, modelId } = chuck;
+  const isOfSize =
+    diameterMm && slotMm && jawCount
+      ? and(
+          eq(products.diameterMm, diameterMm),
+          eq(products.slotMm, slotMm),
+          eq(products.piecesPerSet, jawCount),
+        )
+      : undefined;
+  const isListed = modelId ? arrayContains(products.listedModelIds, [modelId]) : undefined;
+  return readOnSale(db, isOfSize, isListed, couldBeAccessory(chuck));
 }
 
 /** How a product fits a chuck. A screw or fixture does when it suits some fitting jaw among the candidates. */
 export function judgeFor(chuck: KnownChuck, candidates: ProductRow[]): (row: ProductRow) => Fit | null {
   const jaws = candidates.filter((row) => isJaw(row) && fitOf(jawOf(row), chuck));
   const nuts = candidates.filter((row) => row.type === 'tnut' && nutFits(row, chuck));
+  const nutOfEachHeight = [...new Map(nuts.map((nut) => [nut.sizes.heightMm, nut])).values()];
   const asSureAsChuck = chuck.isConfirmed ? 'confirmed' : 'check';
   return (row) => {
     if (isJaw(row)) return fitOf(jawOf(row), chuck);
     if (row.type === 'tnut') return nutFits(row, chuck) ? asSureAsChuck : null;
     const suits = (jaw: ProductRow): boolean =>
-      row.type === 'screw' ? nuts.some((nut) => screwFits(row, jaw, nut)) : fixtureFits(row, jaw, chuck);
+      row.type === 'screw'
+        ? nutOfEachHeight.some((nut) => screwFits(row, jaw, nut))
+        : fixtureFits(row, jaw, chuck);
     return jaws.some(suits) ? asSureAsChuck : null;
   };
 }

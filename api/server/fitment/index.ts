@@ -6,7 +6,7 @@ import type { Platform } from '../platform/platform';
 import { judgeFor, readCandidates } from './fitting';
 import { serveMountingSheets } from './mounting-sheets';
 import { presentProduct } from './present';
-import { openRegister, type Register } from './register';
+import { openRegister, type KnownChuck, type Register } from './register';
 import { serveChucks, serveProducts } from './routes';
 import { serveSetCheck } from './set-check';
 
@@ -44,13 +44,24 @@ export async function registerFitment(platform: Platform): Promise<Fitment> {
       return candidates.filter(judgeFor(chuck, candidates)).map(({ id }) => id);
     },
     async describe(db, register, lines) {
-      const candidatesOf = new Map<string, ProductRow[]>();
+      const inCart = lines.map(({ row }) => row);
+      const judges = new Map<string, ReturnType<typeof judgeFor>>();
+      async function fitOfLine(
+        { row, chuck: ref }: (typeof lines)[number],
+        chuck: KnownChuck,
+      ): Promise<Product['fit']> {
+        // A jaw or nut needs no other product to be judged, and a kit's screw is settled by its own jaw and nut.
+        const settled = judgeFor(chuck, inCart)(row);
+        if (settled || isJaw(row) || row.type === 'tnut') return settled ?? 'none';
+        const judge = judges.get(chuckKey(ref)) ?? judgeFor(chuck, await readCandidates(db, chuck));
+        judges.set(chuckKey(ref), judge);
+        return judge(row) ?? 'none';
+      }
+
       const described = [];
       for (const line of lines) {
-        const [chuck, key] = [register.resolve(line.chuck), chuckKey(line.chuck)];
-        if (chuck && !isJaw(line.row) && !candidatesOf.has(key))
-          candidatesOf.set(key, await readCandidates(db, chuck));
-        const fit = chuck ? (judgeFor(chuck, candidatesOf.get(key) ?? [])(line.row) ?? 'none') : undefined;
+        const chuck = register.resolve(line.chuck);
+        const fit = chuck ? await fitOfLine(line, chuck) : undefined;
         const product: Product = { ...presentProduct(line.row, register, platform.photos), fit };
         described.push({ ...line, product, chuckTitle: chuck?.title ?? null });
       }

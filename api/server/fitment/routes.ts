@@ -10,7 +10,7 @@ import { products, type ProductRow } from '../catalog/tables';
 import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
 import type { SharedCache } from '../platform/shared-cache';
-import { jawOf, judgeFor, readCandidates } from './fitting';
+import { jawOf, judgeFor, readAccessories, readCandidates } from './fitting';
 import { assembleKit } from './kits';
 import { presentProduct } from './present';
 import type { KnownChuck, Register } from './register';
@@ -95,9 +95,9 @@ export function serveProducts({ http, db, photos }: Platform, cache: SharedCache
     const register = await cache.get();
     const chuck = register.resolve(query);
     if (!chuck) throw new ApiError('invalid_input', 'Укажите патрон: крепёж зависит от него');
-    const candidates = await readCandidates(db, chuck);
-    const judge = judgeFor(chuck, candidates);
-    const { lines, missing } = assembleKit(await requireProduct(query.jawId), chuck, candidates);
+    const [jaw, accessories] = await Promise.all([requireProduct(query.jawId), readAccessories(db, chuck)]);
+    const { lines, missing } = assembleKit(jaw, chuck, accessories);
+    const judge = judgeFor(chuck, [jaw, ...accessories]);
     const shown = (row: ProductRow): Product => ({
       ...presentProduct(row, register, photos),
       fit: judge(row) ?? 'check',

@@ -7,7 +7,7 @@ import { suits, type Setup } from '@/utils/fit/set-check';
 import { products, type ProductRow } from '../catalog/tables';
 import type { Platform } from '../platform/platform';
 import type { SharedCache } from '../platform/shared-cache';
-import { readCandidates } from './fitting';
+import { readAccessories } from './fitting';
 import { assembleKit } from './kits';
 import { presentProduct } from './present';
 import type { KnownChuck, Register } from './register';
@@ -118,7 +118,7 @@ export function serveSetCheck({ http, db, photos }: Platform, cache: SharedCache
     const setups: CartSetup[] = [];
     for (const ref of new Map(lines.map(({ chuck }) => [chuckKey(chuck), chuck])).values()) {
       const chuck = register.resolve(ref);
-      if (ref && chuck) setups.push(setupOf(lines, ref, chuck, await readCandidates(db, chuck)));
+      if (ref && chuck) setups.push(setupOf(lines, ref, chuck, await readAccessories(db, chuck)));
     }
     const findings = [
       ...lines.flatMap((line) => unsuitable(line, setups)),
