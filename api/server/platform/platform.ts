@@ -10,6 +10,7 @@ import { openPostgres, type Database, type Db } from './database';
 import type { platformEnvironment, s3Environment } from './environment';
 import { folderStore, s3Store, type FileStore } from './files';
 import { createHttp, type Http } from './http';
+import { guardRealData } from './installation';
 import { createJobs, startQueue, type Jobs } from './jobs';
 import { createMailer, type Mailer } from './mail';
 import { createPhotos, type Photos } from './photos';
@@ -73,6 +74,7 @@ export async function openPlatform(
   const database =
     demo?.database ?? (await openPostgres(config.DATABASE_URL, config.DATABASE_POOL_SIZE, log));
   const { db } = database;
+  await guardRealData(db, demo !== undefined);
   const queue = await startQueue(database.queueOptions, log);
   const broadcast = await startBroadcast(queue);
   const signer = createSigner(config.SECRET_KEY, clock);
