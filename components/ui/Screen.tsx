@@ -1,6 +1,6 @@
-import { router, useSegments } from 'expo-router';
+import { router, useIsFocused, useSegments } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './buttons';
 import { Divider, Row, Stack } from './layout';
@@ -31,10 +31,15 @@ export function Screen({ title, actions, banner, footer, scroll = true, wide, ch
   const { background, chrome, surface } = useColors();
   const [group] = useSegments();
   const [isTab] = useState(group === '(tabs)');
+  // A browser keeps a tab that was left under the open one, where the keyboard would still reach it.
+  const isCovered = !useIsFocused() && isTab && Platform.OS === 'web';
   const { bottom } = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: wide ? size.page : size.column }];
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor: background }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: background }, isCovered && { visibility: 'hidden' }]}
+    >
       <View style={{ backgroundColor: chrome }}>
         <Row gap="none" style={[column, styles.header, isTab && { paddingLeft: space.lg }]}>
           {!isTab && <IconButton icon="back" label="Назад" color="onChrome" onPress={goBack} />}
