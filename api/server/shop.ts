@@ -5,6 +5,7 @@ import { registerCompanies } from './companies';
 import { registerDelivery, type Delivery } from './delivery';
 import { deliveryEnvironment } from './delivery/environment';
 import { registerDocuments } from './documents';
+import { registerFavourites } from './favourites';
 import { registerFitment, type Fitment } from './fitment';
 import { registerNotifications, type Notifications } from './notifications';
 import { apnsEnvironment, fcmEnvironment } from './notifications/environment';
@@ -74,6 +75,7 @@ export async function openShop(variables: Variables, demo?: DemoParts): Promise<
   const below = { companies, delivery, documents, points, notifications, fitment, plates, cart };
   await registerOrders(platform, below);
   await registerTooling(platform, below);
+  registerFavourites(platform, below);
 
   await serveWebsite(http.server);
   await jobs.open();

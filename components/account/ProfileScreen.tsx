@@ -32,6 +32,7 @@ export function ProfileScreen(): ReactNode {
           )}
           <ListRow icon="box" title="Заказы" onPress={() => router.push('/orders')} />
           <ListRow icon="wrench" title="Моя оснастка" onPress={() => router.push('/tooling')} />
+          <ListRow icon="heart" title="Избранное" onPress={() => router.push('/favourites')} />
           <ListRow icon="company" title="Реквизиты" onPress={() => router.push('/companies')} />
           {isDemo && <ListRow icon="mail" title="Почта демо" onPress={() => router.push('/mailbox')} />}
         </List>

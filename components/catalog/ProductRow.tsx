@@ -5,7 +5,8 @@ import type { ChuckRef } from '@/utils/fit/chuck';
 import { formatMoney } from '@/utils/money';
 import { AddToCart } from '../cart/AddToCart';
 import { ProductDrawing } from '../drawings/ProductDrawing';
-import { Badge, Card, Row, Stack, Text, Touchable } from '../ui';
+import { Heart } from '../favourites/Heart';
+import { Badge, Card, Row, size, Stack, Text, Touchable } from '../ui';
 import { FitBadge } from './FitNotice';
 import { priceUnit } from './wording';
 
@@ -23,7 +24,7 @@ export function StockBadge({ product }: { product: Product }): ReactNode {
 
 export function Price({ product, large }: { product: Product; large?: boolean }): ReactNode {
   return (
-    <Stack gap="none">
+    <Stack gap="none" grow style={{ minWidth: 2 * size.target }}>
       <Text variant={large ? 'title' : 'heading'}>{formatMoney(product.priceKopecks)}</Text>
       <Text variant="caption" color="muted">
         {priceUnit(product)}
@@ -59,7 +60,10 @@ export function ProductRow({
       </Touchable>
       <Row wrap justify="space-between">
         <Price product={product} />
-        <AddToCart product={product} chuck={chuck} />
+        <Row gap="none">
+          <Heart product={product} />
+          <AddToCart product={product} chuck={chuck} />
+        </Row>
       </Row>
       {children}
     </Card>

@@ -9,6 +9,7 @@ import type { ChuckRef } from '@/utils/fit/chuck';
 import { askManager } from '../account/ContactScreen';
 import { addWithToast } from '../cart/add-with-toast';
 import { ProductDrawing } from '../drawings/ProductDrawing';
+import { Heart } from '../favourites/Heart';
 import { KitPanel } from '../kits/KitPanel';
 import { Button, Card, Facts, QueryState, Row, Screen, Section, Stack, Stepper, Text } from '../ui';
 import { ChuckChoice } from './ChuckChoice';
@@ -102,6 +103,7 @@ export function ProductScreen(): ReactNode {
   return (
     <Screen
       title={query.data?.sku ?? 'Товар'}
+      actions={query.data && <Heart product={query.data} onChrome />}
       footer={query.data && <Purchase product={query.data} chuck={chuck} />}
     >
       <QueryState query={query}>{(product) => <Details product={product} chuck={chuck} />}</QueryState>

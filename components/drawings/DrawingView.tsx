@@ -22,7 +22,7 @@ interface Props {
 }
 
 export function DrawingView({ drawing, label, side }: Props): ReactNode {
-  const { text, muted, sunken, surface, accent } = useColors();
+  const { text, muted, sunken, surface, marked } = useColors();
   const palette: Palette = {
     outline: text,
     thin: text,
@@ -34,7 +34,7 @@ export function DrawingView({ drawing, label, side }: Props): ReactNode {
     arrow: muted,
     metal: sunken,
     paper: surface,
-    marked: `${accent}55`,
+    marked,
   };
   const { width, height } = drawing.box;
   const frame = side

@@ -45,7 +45,7 @@ function KindTile({ type }: { type: ProductType }): ReactNode {
           thumbnail
           product={{ type, subtype: null, piecesPerSet: 3, mounting: null, thread: null, sizes: {} }}
         />
-        <Text variant="small" align="center">
+        <Text variant="caption" align="center">
           {TYPE_TITLES[type]}
         </Text>
       </Card>

@@ -21,6 +21,7 @@ const light = {
   success: '#17663A',
   warning: '#7A5200',
   danger: '#B3261E',
+  marked: '#FFD3B3',
   scrim: '#000000A0',
 };
 
@@ -41,6 +42,7 @@ const dark: Colors = {
   success: '#6FD39A',
   warning: '#F0C050',
   danger: '#FF8F87',
+  marked: '#6B4528',
 };
 
 export const space = { none: 0, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };

@@ -80,3 +80,35 @@ test('screws have their own filters and size table, and narrow to a chuck', asyn
   await expect(page.getByRole('link', { name: /Винты M12×30/ })).toBeVisible();
   await expect(page.getByRole('link', { name: /Винты M(?!12)/ })).toHaveCount(0);
 });
+
+test('a heart keeps a product among the favourites until it is taken off', async ({
+  page,
+  buyer: _buyer,
+}) => {
+  await page.goto('/catalog?q=SB-200-01');
+  await button(page, 'В избранное: SB-200-01').click();
+  await expect(button(page, 'Убрать из избранного: SB-200-01')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Профиль' }).click();
+  await button(page, 'Избранное').click();
+  await button(page, 'Убрать из избранного: SB-200-01').click();
+  await expect(page.getByText('В избранном пусто')).toBeVisible();
+});
+
+test('the catalog pages on, and is still there after a restart with no server', async ({ page }) => {
+  await page.goto('/catalog');
+  const first = page.getByRole('link', { name: /SB-200-01/ });
+  await first.hover();
+  const nextPage = page.waitForResponse(/offset=24/);
+  await page.mouse.wheel(0, 5000);
+  expect((await nextPage).ok()).toBe(true);
+  await page.waitForFunction(() => localStorage.getItem('queries')?.includes('SB-200-01'));
+
+  await page.route('**/api/**', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Нет связи', { exact: true })).toBeVisible();
+  await expect(first).toBeVisible();
+
+  await page.unrouteAll();
+  await expect(page.getByText('Нет связи', { exact: true })).toBeHidden();
+});
