@@ -43,7 +43,7 @@ export interface Http {
   useAuthenticator(authenticator: Authenticator): void;
   /** Every route that is served. */
   routes: Route[];
-  /** For what the contract cannot describe: sockets and the website. */
+  /** For what the contract cannot describe: the website. */
   server: FastifyInstance;
 }
 

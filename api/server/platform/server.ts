@@ -1,7 +1,6 @@
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import websocket from '@fastify/websocket';
 import Fastify, {
   LogController,
   type FastifyError,
@@ -18,7 +17,6 @@ import type { platformEnvironment } from './environment';
 import { describeForLog, toRefusal } from './errors';
 
 const MAX_JSON_BYTES = 1024 * 1024;
-const MAX_SOCKET_MESSAGE_BYTES = 64 * 1024;
 // Long enough for a 20 MB photo on a weak mobile link.
 const REQUEST_TIMEOUT_MS = 180_000;
 
@@ -50,7 +48,6 @@ export async function createServer(config: z.output<typeof platformEnvironment>)
 
   await server.register(cookie);
   await server.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } });
-  await server.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
   await server.register(swagger, {
     openapi: {
       openapi: '3.1.0',
