@@ -39,7 +39,12 @@ function Line({ line }: { line: CartLineView }): ReactNode {
           {product.sku} · {formatMoney(product.priceKopecks)} за {unitOf(product)}.
         </Text>
       </Touchable>
-      <LineFit fit={product.fit} chuckTitle={line.chuckTitle} />
+      {/* Whether a screw is right depends on the jaw, which the set check judges. */}
+      {product.type === 'screw' && product.fit === 'confirmed' ? (
+        <Badge icon="wrench" label={`Для ${line.chuckTitle}`} />
+      ) : (
+        <LineFit fit={product.fit} chuckTitle={line.chuckTitle} />
+      )}
       {qty > product.stockQty && <Badge tone="danger" label={`На складе осталось ${product.stockQty}`} />}
       <Row wrap>
         <LineStepper line={line} min={1} />
@@ -77,6 +82,7 @@ export default function CartScreen(): ReactNode {
   );
   return (
     <Screen title="Корзина" footer={footer}>
+      <SetCheck lines={cart.data?.lines ?? []} />
       <QueryState query={cart}>
         {({ lines }) =>
           lines.length === 0 ? (
@@ -99,7 +105,6 @@ export default function CartScreen(): ReactNode {
           )
         }
       </QueryState>
-      <SetCheck lines={cart.data?.lines ?? []} />
       {max > 0 && <PointsField points={points} max={max} onChange={setWanted} />}
     </Screen>
   );
