@@ -122,3 +122,23 @@ test('a screw that would protrude and another family’s nut are each replaced',
     ['-1 Сухари (Т-гайки) M12 для Kitagawa N-08', '1 Сухари (Т-гайки) M12 для Kitagawa B-208'],
   ]);
 });
+
+test('a screw’s and a ring’s pages name the chucks that they serve', async () => {
+  for (const q of ['м12х30', 'кольцо b208']) {
+    const { compatibleModels } = await call(productRoutes.getProduct, { params: (await list({ q }))[0] });
+    expect(compatibleModels).toContain('Kitagawa B-208');
+    expect(compatibleModels).not.toContain('Kitagawa B-206');
+  }
+});
+
+test('an equal screw in stock stands in for one that has run out, and says so', async () => {
+  const rows = await shop.db.select().from(products);
+  const [jaw, screw] = ['SB-200-01', 'SC-M12-30'].map((sku) => rows.find((row) => row.sku === sku));
+  const chuck = (await shop.fitment.register()).chucks.find(({ title }) => title === 'Kitagawa B-208');
+  const stock = [
+    ...rows.map((row) => (row === screw ? { ...row, onHand: 0 } : row)),
+    { ...screw, sku: 'EQUAL' },
+  ];
+  const { row, why } = assembleKit(jaw, chuck, stock).lines[1];
+  expect([row.sku, why]).toEqual(['EQUAL', expect.stringContaining('SC-M12-30 нет в наличии')]);
+});

@@ -1,4 +1,4 @@
-import { and, arrayContains, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, arrayContains, between, eq, or, sql, type SQL } from 'drizzle-orm';
 import { isJaw } from '@/api/contract/products';
 import { fixtureFits, nutFits, screwFits } from '@/utils/fit/accessories';
 import { fitOf, type Fit, type Jaw } from '@/utils/fit/jaws';
@@ -65,4 +65,40 @@ export function judgeFor(chuck: KnownChuck, candidates: ProductRow[]): (row: Pro
         : fixtureFits(row, jaw, chuck);
     return jaws.some(suits) ? asSureAsChuck : null;
   };
+}
+
+/** The chucks on which a screw or fixture suits at least one of the shop's jaws. */
+export async function chucksServedBy(db: Db, part: ProductRow, chucks: KnownChuck[]): Promise<KnownChuck[]> {
+  const {
+    type,
+    serration,
+    slotMm,
+    bolt,
+    spacingMm,
+    diameterMm,
+    piecesPerSet,
+    slotFamily,
+    sizes,
+    listedModelIds,
+  } = products;
+  const { chuckMinMm = 0, chuckMaxMm = 0 } = part.sizes;
+  const isRelated =
+    part.type === 'screw' ? eq(bolt, part.bolt ?? '') : between(diameterMm, chuckMinMm, chuckMaxMm);
+  // One of each shape is enough, however many articles share it.
+  const shapes = await db
+    .selectDistinctOn([
+      type,
+      serration,
+      slotMm,
+      bolt,
+      spacingMm,
+      diameterMm,
+      piecesPerSet,
+      slotFamily,
+      sizes,
+      listedModelIds,
+    ])
+    .from(products)
+    .where(and(isOnSale, isRelated));
+  return chucks.filter((chuck) => judgeFor(chuck, shapes)(part));
 }

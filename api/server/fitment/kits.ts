@@ -13,8 +13,10 @@ export interface KitRows {
 }
 
 /** The first that is in stock, so that an equal part stands in for one that has run out. */
-function bestOf(rows: ProductRow[]): ProductRow | undefined {
-  return rows.find((row) => availableOf(row) > 0) ?? rows[0];
+function bestOf(rows: ProductRow[]): (ProductRow & { standsInFor?: string }) | undefined {
+  const [first] = rows;
+  const inStock = rows.find((row) => availableOf(row) > 0);
+  return inStock && inStock !== first ? { ...inStock, standsInFor: first?.sku } : first;
 }
 
 export function assembleKit(jaw: ProductRow, chuck: KnownChuck, candidates: ProductRow[]): KitRows {
@@ -22,11 +24,11 @@ export function assembleKit(jaw: ProductRow, chuck: KnownChuck, candidates: Prod
   const ofType = (type: ProductType): ProductRow[] => candidates.filter((row) => row.type === type);
   const lack = (type: ProductType, reason: string): void =>
     void kit.missing.push({ type, reason: `${reason}. Спросите менеджера` });
-  const add = (row: ProductRow, pieces: number, why: string): void =>
+  const add = (row: ProductRow & { standsInFor?: string }, pieces: number, why: string): void =>
     void kit.lines.push({
       row,
       qty: Math.ceil(pieces / row.piecesPerSet),
-      why,
+      why: row.standsInFor ? `${why}. Равноценная замена: ${row.standsInFor} нет в наличии` : why,
       isOptional: row.type === 'boring_fixture',
     });
 

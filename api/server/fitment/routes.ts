@@ -10,7 +10,7 @@ import { products, type ProductRow } from '../catalog/tables';
 import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
 import type { SharedCache } from '../platform/shared-cache';
-import { jawOf, judgeFor, readAccessories, readCandidates } from './fitting';
+import { chucksServedBy, jawOf, judgeFor, readAccessories, readCandidates } from './fitting';
 import { assembleKit } from './kits';
 import { presentProduct } from './present';
 import type { KnownChuck, Register } from './register';
@@ -88,7 +88,11 @@ export function serveProducts({ http, db, photos }: Platform, cache: SharedCache
     const chuck = register.resolve(query);
     const row = await requireProduct(params.id);
     const fit = chuck && (judgeFor(chuck, isJaw(row) ? [] : await readCandidates(db, chuck))(row) ?? 'none');
-    return { ...presentProduct(row, register, photos), fit: fit ?? undefined };
+    const product = { ...presentProduct(row, register, photos), fit: fit ?? undefined };
+    if (isJaw(row) || row.type === 'tnut') return product;
+    // These depend on the other products, so only the product's own page works them out.
+    const served = await chucksServedBy(db, row, register.chucks);
+    return { ...product, compatibleModels: served.map(({ title }) => title) };
   });
 
   http.handle(productRoutes.getKit, async ({ query }) => {
