@@ -88,7 +88,7 @@ export function serveProducts({ http, db, photos }: Platform, cache: SharedCache
     const chuck = register.resolve(query);
     const row = await requireProduct(params.id);
     const fit = chuck && (judgeFor(chuck, isJaw(row) ? [] : await readCandidates(db, chuck))(row) ?? 'none');
-    const product = { ...presentProduct(row, register, photos), fit: fit ?? undefined };
+    const product: Product = { ...presentProduct(row, register, photos), fit: fit ?? undefined };
     if (isJaw(row) || row.type === 'tnut') return product;
     // These depend on the other products, so only the product's own page works them out.
     const served = await chucksServedBy(db, row, register.chucks);
