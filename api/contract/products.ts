@@ -29,6 +29,8 @@ export const sizes = z
     counterboreMm: z.number(),
     /** The metal under a screw's head, down to the nut. */
     floorMm: z.number(),
+    /** The screws of a tongue-and-groove jaw, which takes no nut. */
+    screwLengthMm: z.number(),
     headMm: z.number(),
     keyMm: z.number(),
     pinMm: z.number(),

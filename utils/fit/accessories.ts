@@ -38,12 +38,15 @@ export function screwReachMm(jaw: { sizes: { floorMm?: Known } }, nut: Nut): num
 /** A screw that protrudes bottoms out before it clamps the jaw, and a short one strips its thread. */
 export function screwFits(
   screw: Threaded & { sizes: { lengthMm?: Known } },
-  jaw: Threaded & { sizes: { floorMm?: Known } },
-  nut: Nut,
+  jaw: Threaded & { serration: string | null; sizes: { floorMm?: Known; screwLengthMm?: Known } },
+  nut: Nut | undefined,
 ): boolean {
-  const [reach, length] = [screwReachMm(jaw, nut), screw.sizes.lengthMm];
-  if (reach === null || length === undefined || screw.bolt === null || screw.bolt !== jaw.bolt) return false;
-  return length <= reach && reach - length <= MAX_TIP_GAP_MM;
+  const length = screw.sizes.lengthMm;
+  if (length === undefined || screw.bolt === null || screw.bolt !== jaw.bolt) return false;
+  // Such a jaw is screwed straight to the chuck, with the screws that its own data names.
+  if (jaw.serration === 'tongue_groove') return length === jaw.sizes.screwLengthMm;
+  const reach = nut ? screwReachMm(jaw, nut) : null;
+  return reach !== null && length <= reach && reach - length <= MAX_TIP_GAP_MM;
 }
 
 // A pin must enter the counterbore, and not rattle in it.

@@ -1,7 +1,11 @@
 import { nutFits, screwFits, type Nut } from './accessories';
 import type { Chuck } from './chuck';
 
-type Part = Nut & { type: string; sizes: { floorMm?: number; lengthMm?: number } };
+type Part = Nut & {
+  type: string;
+  serration: string | null;
+  sizes: { screwLengthMm?: number; floorMm?: number; lengthMm?: number };
+};
 
 /** A chuck that the cart has lines for. `nut` is the one that the shop would offer for it. */
 export interface Setup {
@@ -14,6 +18,6 @@ export interface Setup {
 export function suits(part: Part, { chuck, jaws, nut }: Setup): boolean | null {
   if (part.type === 'tnut') return chuck.slotFamily === null ? null : nutFits(part, chuck);
   if (chuck.bolt !== null && part.bolt !== chuck.bolt) return false;
-  if (!nut || jaws.length === 0) return null;
-  return jaws.some((jaw) => screwFits(part, jaw, nut));
+  if (jaws.some((jaw) => screwFits(part, jaw, nut))) return true;
+  return jaws.some((jaw) => (nut ?? jaw.sizes.screwLengthMm) !== undefined) ? false : null;
 }

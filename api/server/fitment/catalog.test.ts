@@ -39,7 +39,7 @@ test('every complete chuck has jaws, and every serrated pair has nuts and screws
       const { lines, missing } = assembleKit(jaw, chuck, rows);
       const needed = lines.filter((line) => !line.isOptional).map(({ row }) => row.type);
       expect([needed, missing.length], `${chuck.title} ${jaw.sku}`).toEqual(
-        chuck.serration === 'tongue_groove' ? [[], 1] : [['tnut', 'screw'], 0],
+        chuck.serration === 'tongue_groove' ? [['screw'], 0] : [['tnut', 'screw'], 0],
       );
     }
   }

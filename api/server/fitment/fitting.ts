@@ -61,7 +61,7 @@ export function judgeFor(chuck: KnownChuck, candidates: ProductRow[]): (row: Pro
     if (row.type === 'tnut') return nutFits(row, chuck) ? asSureAsChuck : null;
     const suits = (jaw: ProductRow): boolean =>
       row.type === 'screw'
-        ? nutOfEachHeight.some((nut) => screwFits(row, jaw, nut))
+        ? [undefined, ...nutOfEachHeight].some((nut) => screwFits(row, jaw, nut))
         : fixtureFits(row, jaw, chuck);
     return jaws.some(suits) ? asSureAsChuck : null;
   };

@@ -40,9 +40,11 @@ export function assembleKit(jaw: ProductRow, chuck: KnownChuck, candidates: Prod
 
   const screwCount = jaw.piecesPerSet * SCREWS_PER_JAW;
   const nut = bestOf(ofType('tnut').filter((row) => nutFits(row, chuck)));
+  const screw = bestOf(ofType('screw').filter((row) => screwFits(row, jaw, nut)));
   const reach = nut && screwReachMm(jaw, nut);
   if (jaw.serration === 'tongue_groove') {
-    lack('screw', 'Кулачки «шип-паз» крепятся без сухарей, а длина их винтов нам не известна');
+    if (screw) add(screw, screwCount, 'Кулачки «шип-паз» крепятся без сухарей, винтами этой длины');
+    else lack('screw', 'Кулачки «шип-паз» крепятся без сухарей, а их винты не указаны или не продаются');
   } else if (!nut) {
     lack(
       'tnut',
@@ -53,7 +55,6 @@ export function assembleKit(jaw: ProductRow, chuck: KnownChuck, candidates: Prod
     lack('screw', 'Длина винта зависит от сухаря');
   } else {
     add(nut, screwCount / (nut.sizes.holes ?? 1), `Под Т-паз ${chuck.title}, резьба ${nut.bolt}`);
-    const screw = bestOf(ofType('screw').filter((row) => screwFits(row, jaw, nut)));
     if (!reach) lack('screw', 'Не известна высота сухаря или толщина кулачка под головкой винта');
     else if (!screw) lack('screw', `Винтов ${jaw.bolt} нужной длины нет в каталоге`);
     else add(screw, screwCount, `От головки винта до низа сухаря ${formatMm(reach)}: винт не выступает`);
