@@ -64,7 +64,7 @@ test('a model that is added to the register is recognised at once', async () => 
 const STORED_AS = [[0], [0, true], [180], [180, true], [270, true], [270], [90, true], [90]];
 
 test.each(STORED_AS.map((stored, at) => [at + 1, ...stored]))(
-  'known bug 9: EXIF orientation %i is read and stored upright, without its location',
+  'EXIF orientation %i is read and stored upright, without its location',
   async (orientation, degrees, isMirrored = false) => {
     const file = await sharp(b208)
       .flop(isMirrored)
@@ -84,7 +84,7 @@ test.each(STORED_AS.map((stored, at) => [at + 1, ...stored]))(
   },
 );
 
-test('known bug 10: a HEIC named plate.jpg is read, and stored as a JPEG', async () => {
+test('a HEIC named plate.jpg is read, and stored as a JPEG', async () => {
   const file = await readFile(packagePath('tests/plates/kitagawa-b-208.heic'));
   const result = await scan(file);
   expect(result.chuckModelId).toBe(listed.id);

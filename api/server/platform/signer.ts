@@ -1,7 +1,7 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import type { Clock } from './clock';
 
-/** Short-lived proof that this server vouched for a value: access tokens, file links, socket tickets. */
+/** Short-lived proof that this server vouched for a value: session tokens and file links. */
 export interface Signer {
   /** A URL-safe token that holds `value` readably. It is good for one `purpose` only. */
   sign(purpose: string, value: string, validForMs: number): string;
