@@ -1,20 +1,15 @@
-import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Linking } from 'react-native';
+import { OWN_THREAD, useDrafts } from '@/api/client/chat-draft';
 import { useShop } from '@/api/client/shop';
 import { Card, List, ListRow, QueryState, Screen, Section, Text, toast } from '../ui';
-
-/** Opens the manager's contacts with this question ready to send. */
-export function askManager(text: string): void {
-  router.navigate({ pathname: '/chat', params: { text } });
-}
 
 function open(url: string): void {
   Linking.openURL(url).catch(() => toast('На этом устройстве нет подходящего приложения'));
 }
 
 export function ContactScreen(): ReactNode {
-  const { text = '' } = useLocalSearchParams<{ text?: string }>();
+  const text = useDrafts((drafts) => drafts[OWN_THREAD]?.text ?? '');
   return (
     <Screen title="Вопрос менеджеру">
       <Text color="muted">

@@ -6,7 +6,7 @@ import { serverUrl } from '@/api/client/transport';
 import { MAX_LINE_QTY } from '@/utils/cart';
 import { isJaw, type Product } from '@/api/contract/products';
 import type { ChuckRef } from '@/utils/fit/chuck';
-import { askManager } from '../account/ContactScreen';
+import { askManager } from '../chat/ask-manager';
 import { addWithToast } from '../cart/add-with-toast';
 import { ProductDrawing } from '../drawings/ProductDrawing';
 import { Heart } from '../favourites/Heart';

@@ -3,14 +3,14 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { useCart } from '@/api/client/cart';
 import { useKit } from '@/api/client/products';
 import type { Kit, Product } from '@/api/contract/products';
-import { askManager } from '../account/ContactScreen';
+import { askManager } from '../chat/ask-manager';
 import { addWithToast } from '../cart/add-with-toast';
 import { KitPanel } from './KitPanel';
 
 jest.mock('expo-router', () => ({}));
 jest.mock('@/api/client/cart');
 jest.mock('@/api/client/products');
-jest.mock('../account/ContactScreen');
+jest.mock('../chat/ask-manager');
 jest.mock('../cart/add-with-toast');
 
 const part = (name: string, type: Product['type'], stockQty = 5) =>

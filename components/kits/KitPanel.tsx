@@ -5,7 +5,7 @@ import { unitOf, type Kit, type Product } from '@/api/contract/products';
 import { findLine } from '@/utils/cart';
 import type { ChuckRef } from '@/utils/fit/chuck';
 import { formatMoney, sum } from '@/utils/money';
-import { askManager } from '../account/ContactScreen';
+import { askManager } from '../chat/ask-manager';
 import { addWithToast } from '../cart/add-with-toast';
 import { FitBadge } from '../catalog/FitNotice';
 import { StockBadge } from '../catalog/ProductRow';

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useCart } from '@/api/client/cart';
+import type { AttachedPhoto } from '@/api/client/chat-draft';
 import { useRouteQuery } from '@/api/client/queries';
 import { chuckRoutes, type ChuckFacts } from '@/api/contract/chucks';
 import { isJaw, productRoutes } from '@/api/contract/products';
@@ -19,16 +20,18 @@ import { askAboutChuck } from './ModelList';
 function Jaws({
   chuck,
   facts,
+  photo,
   onMeasured,
 }: {
   chuck: ChuckRef;
   facts: ChuckFacts;
+  photo?: AttachedPhoto;
   onMeasured(measured: ChuckRef): void;
 }): ReactNode {
   const products = useRouteQuery(productRoutes.listProducts, { query: { ...chuck, limit: 200 } });
   const lines = useCart().data?.lines ?? [];
   if (facts.nothingFits) {
-    const action = { label: 'Спросить менеджера', onPress: () => askAboutChuck(facts.title) };
+    const action = { label: 'Спросить менеджера', onPress: () => askAboutChuck(facts.title, photo) };
     return (
       <EmptyState icon="wrench" title="Подходящих кулачков нет" message={facts.nothingFits} action={action} />
     );
@@ -57,7 +60,11 @@ function Jaws({
                 ))}
               </List>
             </Section>
-            <Button variant="link" label="Спросить менеджера" onPress={() => askAboutChuck(facts.title)} />
+            <Button
+              variant="link"
+              label="Спросить менеджера"
+              onPress={() => askAboutChuck(facts.title, photo)}
+            />
           </>
         );
       }}
@@ -66,7 +73,15 @@ function Jaws({
 }
 
 /** What fits a chuck, however it was named: by a photo, from the list or by measuring. */
-export function ChuckJaws({ chuck: named, children }: { chuck: ChuckRef; children?: ReactNode }): ReactNode {
+export function ChuckJaws({
+  chuck: named,
+  photo,
+  children,
+}: {
+  chuck: ChuckRef;
+  photo?: AttachedPhoto;
+  children?: ReactNode;
+}): ReactNode {
   const [measured, setMeasured] = useState<ChuckRef | null>(null);
   const chuck = { ...measured, ...named };
   const facts = useRouteQuery(chuckRoutes.describeChuck, { query: chuck });
@@ -93,7 +108,7 @@ export function ChuckJaws({ chuck: named, children }: { chuck: ChuckRef; childre
                 <Button variant="link" label="Изменить размеры" onPress={() => setMeasured(null)} />
               )}
             </Stack>
-            <Jaws chuck={chuck} facts={known} onMeasured={setMeasured} />
+            <Jaws chuck={chuck} facts={known} photo={photo} onMeasured={setMeasured} />
           </>
         )}
       </QueryState>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import type { AttachedPhoto } from '@/api/client/chat-draft';
 import type { PlateCandidate } from '@/api/contract/plates';
-import { askManager } from '@/components/account/ContactScreen';
+import { askManager } from '@/components/chat/ask-manager';
 import { List, ListRow } from '@/components/ui';
 import { formatDiameter } from '@/utils/format';
 
@@ -26,12 +27,12 @@ export function ModelList({
   );
 }
 
-export function askAboutChuck(about: string): void {
-  askManager(`Помогите подобрать кулачки. Патрон: ${about.trim()}`);
+export function askAboutChuck(about: string, photo?: AttachedPhoto): void {
+  askManager(`Помогите подобрать кулачки. Патрон: ${about.trim()}`, photo);
 }
 
 /** For a chuck that neither the photo nor the register names. */
-export function OtherWays({ about }: { about: string }): ReactNode {
+export function OtherWays({ about, photo }: { about: string; photo?: AttachedPhoto }): ReactNode {
   return (
     <List>
       <ListRow
@@ -40,7 +41,7 @@ export function OtherWays({ about }: { about: string }): ReactNode {
         subtitle="Нужен штангенциркуль"
         onPress={() => router.push('/chuck/measure')}
       />
-      <ListRow icon="chat" title="Спросить менеджера" onPress={() => askAboutChuck(about)} />
+      <ListRow icon="chat" title="Спросить менеджера" onPress={() => askAboutChuck(about, photo)} />
     </List>
   );
 }

@@ -41,7 +41,12 @@ export function ScanResult({ scan, photoUri, onRetake }: Props): ReactNode {
       </Row>
     </Card>
   );
-  if (chuckModelId) return <ChuckJaws chuck={{ chuckModelId }}>{photo}</ChuckJaws>;
+  if (chuckModelId)
+    return (
+      <ChuckJaws chuck={{ chuckModelId }} photo={{ id: scan.photoId, url: scan.photoUrl }}>
+        {photo}
+      </ChuckJaws>
+    );
   return (
     <Screen title="Проверьте патрон">
       {photo}

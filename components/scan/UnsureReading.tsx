@@ -92,7 +92,7 @@ export function UnsureReading({ scan, onChosen }: Props): ReactNode {
           message="Проверьте написание и диаметр или измерьте крепление кулачка."
         />
       )}
-      <OtherWays about={`${brand} ${model}`} />
+      <OtherWays about={`${brand} ${model}`} photo={{ id: scan.photoId, url: scan.photoUrl }} />
     </>
   );
 }
