@@ -26,7 +26,17 @@ const sessionOver = (): ApiError => new ApiError('unauthorized', 'Войдите
 const isUnauthorized = (error: unknown): boolean =>
   error instanceof ApiError && error.code === 'unauthorized';
 
+const cleanUps = new Set<() => void>();
+
+/** Runs when an account leaves this device: sign-out, erasure, an ended session or another's sign-in. */
+export function onSignOut(cleanUp: () => void): () => void {
+  cleanUps.add(cleanUp);
+  return () => void cleanUps.delete(cleanUp);
+}
+
 async function keep(session: Session | null): Promise<void> {
+  const { account: before } = useSession.getState();
+  if (before && before.id !== session?.account.id) for (const cleanUp of cleanUps) cleanUp();
   accessToken = session?.accessToken;
   useSession.setState({ isReady: true, account: session?.account ?? null });
   await Promise.all([
