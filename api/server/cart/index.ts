@@ -82,7 +82,7 @@ export async function registerCart(platform: Platform, { fitment }: { fitment: F
   const { http, db, clock, jobs } = platform;
 
   async function present(stored: StoredLine[]): Promise<CartView> {
-    const lines = await fitment.describe(db, await fitment.register(), stored);
+    const lines = (await fitment.shelf()).describe(stored);
     return { lines, subtotalKopecks: sum(lines.map(({ row, qty }) => row.priceKopecks * qty)) };
   }
 

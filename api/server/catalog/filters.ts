@@ -1,57 +1,97 @@
-import { and, count, eq, sql, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 import { facet, type Facet, type FacetCounts } from '@/api/contract/facets';
 import { productType, subtype, type ProductFilters } from '@/api/contract/products';
-import type { Db } from '../platform/database';
-import { matchesWords } from './search';
-import { products } from './tables';
+import { pitchOf } from '@/utils/fit/mounting';
+import { searchTermsOf } from './search';
+import { Selection } from './selection';
+import { availableOf } from './stock';
+import { products, type ProductRow } from './tables';
+
+export type Products = Selection<ProductRow>;
+
+export interface Filters {
+  select(filters: ProductFilters, within?: Products): Products;
+  /** A filter's own choice is left out of its counts, so that they say what another choice would give. */
+  count(filters: ProductFilters, within?: Products): FacetCounts;
+  /** Some product has run out or come back. */
+  recountStock(): void;
+}
 
 export const isOnSale = eq(products.isWithdrawn, false);
 
+type Value = string | number | boolean;
+
 /** What each filter compares and counts by. Null where a product has no such value. */
-const VALUES: Record<Facet, SQL> = {
-  type: sql`${products.type}`,
-  subtype: sql`${products.subtype}`,
-  pitch: sql`case right(${products.serration}, 3) when 'x60' then 'P60' when 'x90' then 'P90' end`,
-  chuckInch: sql`${products.chuckInch}`,
-  material: sql`${products.material}`,
-  inStock: sql`nullif(${products.onHand} > ${products.reserved}, false)`,
-  thread: sql`${products.bolt}`,
-  tongueMm: sql`${products.slotMm}`,
-  lengthMm: sql`(${products.sizes} ->> 'lengthMm')::float8`,
-  pinMm: sql`(${products.sizes} ->> 'pinMm')::float8`,
+const VALUES: Record<Facet, (row: ProductRow) => Value | null> = {
+  type: (row) => row.type,
+  subtype: (row) => row.subtype,
+  pitch: (row) => pitchOf(row.serration),
+  chuckInch: (row) => row.chuckInch,
+  material: (row) => row.material,
+  inStock: (row) => availableOf(row) > 0 || null,
+  thread: (row) => row.bolt,
+  tongueMm: (row) => row.slotMm,
+  lengthMm: (row) => row.sizes.lengthMm ?? null,
+  pinMm: (row) => row.sizes.pinMm ?? null,
 };
 
 // Only one kind of accessory is filtered by each of these, so they are counted only within a kind.
 const ACCESSORY_FACETS: Facet[] = ['thread', 'tongueMm', 'lengthMm', 'pinMm'];
-const LISTED_ORDER: string[] = [...productType.options, ...subtype.options];
+const LISTED_ORDER: Value[] = [...productType.options, ...subtype.options];
+const NATURAL_ORDER = new Intl.Collator('en', { numeric: true });
+const REMEMBERED_WORDS = 500;
 
-export function matchesFilters(filters: ProductFilters): SQL | undefined {
-  const chosen = facet.options.filter((name) => filters[name]);
-  return and(
-    isOnSale,
-    filters.q ? matchesWords(filters.q) : undefined,
-    ...chosen.map((name) => eq(VALUES[name], filters[name])),
-  );
+function inShownOrder(one: Value, other: Value): number {
+  const listed = LISTED_ORDER.indexOf(one) - LISTED_ORDER.indexOf(other);
+  return listed || NATURAL_ORDER.compare(String(one), String(other));
 }
 
-function inShownOrder(one: { value: string }, other: { value: string }): number {
-  const listed = LISTED_ORDER.indexOf(one.value) - LISTED_ORDER.indexOf(other.value);
-  return listed || one.value.localeCompare(other.value, 'en', { numeric: true });
-}
+/** Filters over one list of products. Each is indexed when it is first used. */
+export function createFilters(rows: readonly ProductRow[]): Filters {
+  const [all, none] = [Selection.where(rows, () => true), Selection.where(rows, () => false)];
+  const indexes = new Map<Facet, Map<Value, Products>>();
+  const words = new LRUCache<string, Products, string[]>({
+    max: REMEMBERED_WORDS,
+    memoMethod: (_key, _stale, { context: spellings }) =>
+      Selection.where(rows, ({ searchText }) => spellings.some((piece) => searchText.includes(piece))),
+  });
 
-/** A filter's own choice is left out of its counts, so that they say what another choice would give. */
-export async function countFacets(db: Db, filters: ProductFilters, within?: SQL): Promise<FacetCounts> {
-  async function countBy(name: Facet): Promise<FacetCounts[Facet]> {
-    if (!filters.type && ACCESSORY_FACETS.includes(name)) return [];
-    const rows = await db
-      .select({ value: VALUES[name], count: count() })
-      .from(products)
-      .where(and(within, matchesFilters({ ...filters, [name]: undefined })))
-      .groupBy(VALUES[name]);
-    return rows
-      .flatMap((row) => (row.value === null ? [] : { ...row, value: String(row.value) }))
-      .sort(inShownOrder);
+  function indexOf(name: Facet): Map<Value, Products> {
+    const index =
+      indexes.get(name) ??
+      new Map([...Selection.byValue(rows, VALUES[name])].sort(([one], [other]) => inShownOrder(one, other)));
+    indexes.set(name, index);
+    return index;
   }
-  const counted = await Promise.all(facet.options.map(async (name) => [name, await countBy(name)]));
-  return Object.fromEntries(counted) as FacetCounts;
+
+  function matchWords(query = '', within = all): Products {
+    return searchTermsOf(query).reduce(
+      (left, spellings) => left.and(words.memo(spellings.join(' '), { context: spellings })),
+      within,
+    );
+  }
+
+  function matchChoices(filters: ProductFilters, within: Products, except?: Facet): Products {
+    return facet.options.reduce((left, name) => {
+      const chosen = name !== except && filters[name];
+      return chosen ? left.and(indexOf(name).get(chosen) ?? none) : left;
+    }, within);
+  }
+
+  return {
+    select: (filters, within) => matchChoices(filters, matchWords(filters.q, within)),
+    count(filters, within) {
+      const found = matchWords(filters.q, within);
+      function countBy(name: Facet): FacetCounts[Facet] {
+        if (!filters.type && ACCESSORY_FACETS.includes(name)) return [];
+        const others = matchChoices(filters, found, name);
+        return [...indexOf(name)]
+          .map(([value, having]) => ({ value: String(value), count: having.count(others) }))
+          .filter(({ count }) => count > 0);
+      }
+      return Object.fromEntries(facet.options.map((name) => [name, countBy(name)])) as FacetCounts;
+    },
+    recountStock: () => void indexes.delete('inStock'),
+  };
 }

@@ -48,10 +48,19 @@ function holds(piece: string): SQL {
   return like(products.searchText, `%${piece.replace(/[\\%_]/g, '\\$&')}%`);
 }
 
+/** The spellings of each word of a query. A product's `searchText` must hold one spelling of every word. */
+export function searchTermsOf(query: string): string[][] {
+  return fold(query)
+    .split(/\s+/)
+    .filter((word) => word && !SKIPPED.has(word))
+    .slice(0, MAX_WORDS)
+    .map((word) => {
+      const stem = stemOf(word);
+      return word.includes(stem) ? [stem] : [stem, word];
+    });
+}
+
 /** Products whose name or article holds every word. */
 export function matchesWords(query: string): SQL | undefined {
-  const words = fold(query)
-    .split(/\s+/)
-    .filter((word) => word && !SKIPPED.has(word));
-  return and(...words.slice(0, MAX_WORDS).map((word) => or(holds(stemOf(word)), holds(word))));
+  return and(...searchTermsOf(query).map((spellings) => or(...spellings.map(holds))));
 }

@@ -3,6 +3,7 @@ import {
   bigint,
   boolean,
   check,
+  customType,
   doublePrecision,
   index,
   integer,
@@ -51,8 +52,6 @@ export const products = pgTable(
   (table) => [
     index().on(table.position),
     index().on(table.type, table.position),
-    index().on(table.diameterMm),
-    index().on(table.slotFamily),
     index().using('gin', table.listedModelIds),
     index().using('gin', table.searchText.op('gin_trgm_ops')),
     check('products_stock', sql`${table.reserved} >= 0 and ${table.onHand} >= 0`),
@@ -60,3 +59,12 @@ export const products = pgTable(
 );
 
 export type ProductRow = typeof products.$inferSelect;
+
+const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+
+/** The transaction that last wrote each product. A trigger keeps it: see changes.ts. */
+export const productChanges = pgTable(
+  'product_changes',
+  { productId: uuid().primaryKey(), changedIn: transactionId().notNull() },
+  (table) => [index().on(table.changedIn)],
+);

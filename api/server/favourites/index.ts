@@ -18,11 +18,7 @@ export function registerFavourites({ http, db, clock }: Platform, { fitment }: {
       .where(eq(favourites.userId, user.id))
       .orderBy(desc(favourites.addedAt), favourites.productId)
       .limit(query.limit);
-    const lines = await fitment.describe(
-      db,
-      await fitment.register(),
-      rows.map((line) => ({ ...line, chuck: null })),
-    );
+    const lines = (await fitment.shelf()).describe(rows.map((line) => ({ ...line, chuck: null })));
     return {
       items: lines.map(({ product, kept: { priceAtAddKopecks, wasOutOfStock } }) => ({
         product,

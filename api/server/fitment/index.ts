@@ -1,71 +1,46 @@
-import { isJaw, type Product } from '@/api/contract/products';
-import { chuckKey, type ChuckRef } from '@/utils/fit/chuck';
-import type { ProductRow } from '../catalog/tables';
+import type { ChuckRef } from '@/utils/fit/chuck';
+import { openCatalog } from '../catalog';
 import type { Db } from '../platform/database';
 import type { Platform } from '../platform/platform';
-import { judgeFor, readCandidates } from './fitting';
 import { serveMountingSheets } from './mounting-sheets';
-import { presentProduct } from './present';
-import { openRegister, type KnownChuck, type Register } from './register';
+import { openRegister, type Register } from './register';
 import { serveChucks, serveProducts } from './routes';
 import { serveSetCheck } from './set-check';
+import { createShelf, type Shelf, type Shelves } from './shelf';
 
-export type { Register };
+export type { Register, Shelf };
 
-export interface Fitment {
-  /** May query the database, so call it before a transaction opens. */
-  register(): Promise<Register>;
+export interface Fitment extends Shelves {
   /** Runs a transaction that edits the register, and makes every process read it again. */
   changeRegister<Result>(write: (tx: Db) => Promise<Result>): Promise<Result>;
-  /** The ids of the products on sale that fit, jaws first. */
+  /** The ids of the products on sale that fit, in the catalog's order. */
   fittingIds(chuck: ChuckRef): Promise<string[]>;
-  /** Gives each line its product as buyers see it, with its fit for the line's own chuck. */
-  describe<Line extends { row: ProductRow; chuck: ChuckRef | null }>(
-    db: Db,
-    register: Register,
-    lines: Line[],
-  ): Promise<(Line & { product: Product; chuckTitle: string | null })[]>;
 }
 
 export async function registerFitment(platform: Platform): Promise<Fitment> {
   const cache = await openRegister(platform);
-  serveProducts(platform, cache);
-  serveChucks(platform, cache);
-  serveSetCheck(platform, cache);
-  serveMountingSheets(platform, cache);
+  const readCatalog = await openCatalog(platform);
+  let held: Shelf | undefined;
 
-  return {
+  const fitment: Fitment = {
     register: cache.get,
     changeRegister: cache.change,
-    async fittingIds(ref) {
-      const chuck = (await cache.get()).resolve(ref);
-      if (!chuck) return [];
-      const candidates = await readCandidates(platform.db, chuck);
-      return candidates.filter(judgeFor(chuck, candidates)).map(({ id }) => id);
+    async shelf() {
+      const [catalog, register] = await Promise.all([readCatalog(), cache.get()]);
+      if (held?.catalog !== catalog || held.register !== register)
+        held = createShelf(catalog, register, platform.photos);
+      return held;
     },
-    async describe(db, register, lines) {
-      const inCart = lines.map(({ row }) => row);
-      const judges = new Map<string, ReturnType<typeof judgeFor>>();
-      async function fitOfLine(
-        { row, chuck: ref }: (typeof lines)[number],
-        chuck: KnownChuck,
-      ): Promise<Product['fit']> {
-        // A jaw or nut needs no other product to be judged, and a kit's screw is settled by its own jaw and nut.
-        const settled = judgeFor(chuck, inCart)(row);
-        if (settled || isJaw(row) || row.type === 'tnut') return settled ?? 'none';
-        const judge = judges.get(chuckKey(ref)) ?? judgeFor(chuck, await readCandidates(db, chuck));
-        judges.set(chuckKey(ref), judge);
-        return judge(row) ?? 'none';
-      }
-
-      const described = [];
-      for (const line of lines) {
-        const chuck = register.resolve(line.chuck);
-        const fit = chuck ? await fitOfLine(line, chuck) : undefined;
-        const product: Product = { ...presentProduct(line.row, register, platform.photos), fit };
-        described.push({ ...line, product, chuckTitle: chuck?.title ?? null });
-      }
-      return described;
+    async fittingIds(ref) {
+      const shelf = await fitment.shelf();
+      const chuck = shelf.register.resolve(ref);
+      const rows = chuck ? shelf.forChuck(chuck).fitting().take() : [];
+      return rows.map(({ id }) => id);
     },
   };
+  serveProducts(platform, fitment);
+  serveChucks(platform, fitment);
+  serveSetCheck(platform, fitment);
+  serveMountingSheets(platform, fitment);
+  return fitment;
 }

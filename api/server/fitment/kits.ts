@@ -1,15 +1,23 @@
+import { ApiError } from '@/api/contract/errors';
 import { isJaw, type Kit, type ProductType } from '@/api/contract/products';
 import { fixtureFits, nutFits, screwFits, screwReachMm, SCREWS_PER_JAW } from '@/utils/fit/accessories';
+import type { ChuckRef } from '@/utils/fit/chuck';
 import { fitOf } from '@/utils/fit/jaws';
 import { formatMm } from '@/utils/format';
 import { availableOf } from '../catalog/stock';
 import type { ProductRow } from '../catalog/tables';
 import { jawOf } from './fitting';
-import type { KnownChuck } from './register';
+import type { KnownChuck, Register } from './register';
 
 export interface KitRows {
   lines: { row: ProductRow; qty: number; why: string; isOptional: boolean }[];
   missing: Kit['missing'];
+}
+
+export function requireChuck(register: Register, ref: ChuckRef): KnownChuck {
+  const chuck = register.resolve(ref);
+  if (!chuck) throw new ApiError('invalid_input', 'Укажите патрон: крепёж зависит от него');
+  return chuck;
 }
 
 /** The first that is in stock, so that an equal part stands in for one that has run out. */

@@ -14,8 +14,23 @@ function compatibleChucks(row: ProductRow, { chucks }: Register): KnownChuck[] {
   return isJaw(row) ? chucks.filter((chuck) => fitOf(jaw, chuck)) : [];
 }
 
+// A row's mounting never changes: an edit makes a new row.
+const remembered = new WeakMap<Register, WeakMap<ProductRow, string[]>>();
+
+function compatibleModels(row: ProductRow, register: Register): string[] {
+  const ofRegister = remembered.get(register) ?? new WeakMap<ProductRow, string[]>();
+  const titles = ofRegister.get(row) ?? compatibleChucks(row, register).map(({ title }) => title);
+  remembered.set(register, ofRegister.set(row, titles));
+  return titles;
+}
+
 /** A product as buyers see it, and more: the contract's schema keeps the rest of the row on the server. */
-export function presentProduct(row: ProductRow, register: Register, photos: Photos): Product {
+export function presentProduct(
+  row: ProductRow,
+  register: Register,
+  photos: Photos,
+  fit?: Product['fit'],
+): Product {
   const { serration, slotMm, bolt, spacingMm } = row;
   return {
     ...row,
@@ -24,7 +39,8 @@ export function presentProduct(row: ProductRow, register: Register, photos: Phot
     stockQty: availableOf(row),
     mounting: isJaw(row) || row.type === 'tnut' ? { serration, slotMm, bolt, spacingMm } : null,
     thread: isJaw(row) ? null : bolt,
-    compatibleModels: compatibleChucks(row, register).map(({ title }) => title),
+    compatibleModels: compatibleModels(row, register),
     photos: row.photoIds.map(photos.publicUrl),
+    fit,
   };
 }

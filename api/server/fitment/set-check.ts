@@ -1,16 +1,13 @@
-import { inArray } from 'drizzle-orm';
 import { cartRoutes, type Finding } from '@/api/contract/cart';
 import { isJaw } from '@/api/contract/products';
 import { nutFits } from '@/utils/fit/accessories';
 import { chuckKey, type ChuckRef } from '@/utils/fit/chuck';
 import { suits, type Setup } from '@/utils/fit/set-check';
-import { products, type ProductRow } from '../catalog/tables';
+import type { ProductRow } from '../catalog/tables';
 import type { Platform } from '../platform/platform';
-import type { SharedCache } from '../platform/shared-cache';
-import { readAccessories } from './fitting';
 import { assembleKit } from './kits';
-import { presentProduct } from './present';
-import type { KnownChuck, Register } from './register';
+import type { KnownChuck } from './register';
+import type { Shelves } from './shelf';
 
 interface Line {
   row: ProductRow;
@@ -100,25 +97,17 @@ function withoutChuck(lines: Line[]): RowFinding[] {
     }));
 }
 
-export function serveSetCheck({ http, db, photos }: Platform, cache: SharedCache<Register>): void {
+export function serveSetCheck({ http }: Platform, shelves: Shelves): void {
   http.handle(cartRoutes.checkSet, async ({ body }) => {
-    const register = await cache.get();
-    const rows = await db
-      .select()
-      .from(products)
-      .where(
-        inArray(
-          products.id,
-          body.lines.map(({ productId }) => productId),
-        ),
-      );
-    const lines = body.lines.flatMap(({ productId, qty, chuck = null }) =>
-      rows.filter(({ id }) => id === productId).map((row) => ({ row, qty, chuck })),
-    );
+    const shelf = await shelves.shelf();
+    const lines = body.lines.flatMap(({ productId, qty, chuck = null }) => {
+      const row = shelf.catalog.find(productId);
+      return row ? { row, qty, chuck } : [];
+    });
     const setups: CartSetup[] = [];
     for (const ref of new Map(lines.map(({ chuck }) => [chuckKey(chuck), chuck])).values()) {
-      const chuck = register.resolve(ref);
-      if (ref && chuck) setups.push(setupOf(lines, ref, chuck, await readAccessories(db, chuck)));
+      const chuck = shelf.register.resolve(ref);
+      if (ref && chuck) setups.push(setupOf(lines, ref, chuck, shelf.forChuck(chuck).accessories()));
     }
     const findings = [
       ...lines.flatMap((line) => unsuitable(line, setups)),
@@ -127,7 +116,7 @@ export function serveSetCheck({ http, db, photos }: Platform, cache: SharedCache
     ];
     const present = (line: Line): Finding['fix'][number] => ({
       ...line,
-      product: presentProduct(line.row, register, photos),
+      product: shelf.present(line.row),
     });
     return { items: findings.map((one) => ({ ...one, fix: one.fix.map(present) })) };
   });

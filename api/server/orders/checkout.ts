@@ -54,7 +54,7 @@ export async function placeOrder(
   request: Request,
 ): Promise<OrderRow> {
   const { db, cart, companies, delivery, fitment, points, clock } = parts;
-  const [terms, register] = [await readTerms(parts), await fitment.register()];
+  const [terms, shelf] = [await readTerms(parts), await fitment.shelf()];
 
   return db.transaction(async (tx) => {
     await lockUser(tx, userId);
@@ -85,16 +85,14 @@ export async function placeOrder(
     requireStock(rows, inCart);
     const locked = inCart.map((line) => ({ ...line, row: rows.get(line.productId) ?? line.row }));
     const { vatRatePercent } = terms;
-    const goods = (await fitment.describe(tx, register, locked)).map(
-      ({ product, productId, qty, chuck, chuckTitle }) => ({
-        ...{ productId, qty, chuck, chuckTitle, vatRatePercent },
-        sku: product.sku,
-        name: product.name,
-        unit: unitOf(product),
-        priceKopecks: product.priceKopecks,
-        fit: product.fit ?? null,
-      }),
-    );
+    const goods = shelf.describe(locked).map(({ product, productId, qty, chuck, chuckTitle }) => ({
+      ...{ productId, qty, chuck, chuckTitle, vatRatePercent },
+      sku: product.sku,
+      name: product.name,
+      unit: unitOf(product),
+      priceKopecks: product.priceKopecks,
+      fit: product.fit ?? null,
+    }));
     const cap = pointsCap(sum(goods.map((line) => line.priceKopecks * line.qty)));
     if (request.pointsUsed > cap)
       throw new ApiError('points_exceeded', `Баллами можно оплатить до 30% товаров: не больше ${cap}`);
