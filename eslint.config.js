@@ -3,7 +3,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 
 // A server folder imports only the rows below its own.
 const serverRows = [
-  ['orders', 'chat', 'tooling', 'favourites'],
+  ['orders', 'chat', 'tooling', 'favourites', 'office-catalog'],
   ['plates', 'cart'],
   ['fitment'],
   ['catalog', 'accounts', 'companies', 'delivery', 'documents', 'points', 'notifications'],

@@ -33,8 +33,8 @@ export const chuckModel = fitFacts.extend({
   model: z.string(),
   diameterMm: z.number(),
   bodyDiameterMm: z.number().nullable(),
-  /** `source` was read in a public source, `partial` in part, `recalled` not at all. */
-  evidence: z.enum(['source', 'partial', 'recalled']),
+  /** `source` was read in a public source, `partial` in part, `recalled` not at all. A manager entered `shop`. */
+  evidence: z.enum(['source', 'partial', 'recalled', 'shop']),
   isConfirmed: z.boolean(),
 });
 export type ChuckModel = z.infer<typeof chuckModel>;

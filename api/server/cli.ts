@@ -6,6 +6,7 @@ const COMMANDS: Record<string, () => Promise<{ run: Command }>> = {
   demo: () => import('./commands/demo'),
   serve: () => import('./commands/serve'),
   manager: () => import('./commands/manager'),
+  import: () => import('./commands/import'),
   plate: () => import('./commands/plate'),
   check: () => import('./commands/check'),
 };
@@ -16,6 +17,8 @@ const HELP = `Usage: jaw-shop COMMAND
                             carriers. --lan opens it to phones on this network. Honours PORT and DATA_DIR.
   serve                     Run the real shop. Settings come from the environment: see .env.example.
   manager EMAIL [--revoke]  Give an address the manager's role, or take it away.
+  import FILE [--dry-run]   Apply an XLSX, XLS or CSV price list, or only read it. Prints its rows and errors
+                            as JSON. Without DATABASE_URL it works on the demo's catalog.
   plate PHOTO...            Read chuck markings, and print one JSON line for each photo.
   check                     Try the carriers' credentials with read-only calls.
 

@@ -9,6 +9,7 @@ import { registerFavourites } from './favourites';
 import { registerFitment, type Fitment } from './fitment';
 import { registerNotifications, type Notifications } from './notifications';
 import { apnsEnvironment, fcmEnvironment } from './notifications/environment';
+import { registerOfficeCatalog, type PriceLists } from './office-catalog';
 import { registerOrders } from './orders';
 import { registerPlates, type Plates } from './plates';
 import { platesEnvironment } from './plates/environment';
@@ -35,6 +36,7 @@ export interface Shop {
   notifications: Notifications;
   plates: Plates;
   points: Points;
+  priceLists: PriceLists;
   /** Starts the job workers and takes requests. Gives the address that it listens on. */
   listen(): Promise<string>;
 }
@@ -76,6 +78,7 @@ export async function openShop(variables: Variables, demo?: DemoParts): Promise<
   await registerOrders(platform, below);
   await registerTooling(platform, below);
   registerFavourites(platform, below);
+  const priceLists = registerOfficeCatalog(platform, below);
 
   await serveWebsite(http.server);
   await jobs.open();
@@ -83,6 +86,7 @@ export async function openShop(variables: Variables, demo?: DemoParts): Promise<
   return {
     platform,
     accounts,
+    priceLists,
     ...below,
     async listen() {
       await jobs.startWorkers();

@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useRouteQuery } from '@/api/client/queries';
 import { facetRoutes, type Facet } from '@/api/contract/facets';
+import { MATERIAL_TITLES, SUBTYPE_TITLES, TYPE_TITLES } from '@/api/contract/product-titles';
 import type { ProductFilters } from '@/api/contract/products';
 import type { ChuckRef } from '@/utils/fit/chuck';
 import { formatMm } from '@/utils/format';
 import { Chip, QueryState, Row, Section, Stack } from '../ui';
-import { MATERIAL_TITLES, SUBTYPE_TITLES, TYPE_TITLES } from './wording';
 
 const from =
   (titles: Record<string, string>) =>

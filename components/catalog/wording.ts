@@ -1,34 +1,8 @@
-import { isJaw, type Material, type Product, type ProductType, type Subtype } from '@/api/contract/products';
+import { MATERIAL_TITLES, SUBTYPE_TITLES } from '@/api/contract/product-titles';
+import { isJaw, type Product } from '@/api/contract/products';
 import { FIT_TITLES, SERRATION_TITLES } from '@/utils/fit/mounting';
 import { formatDecimal, formatDiameter, formatMass, formatMm } from '@/utils/format';
 import type { Fact } from '../ui';
-
-export const TYPE_TITLES: Record<ProductType, string> = {
-  soft: 'Сырые',
-  hardened: 'Калёные',
-  aluminium: 'Алюминиевые',
-  aluminium_sector: 'Секторные алюминиевые',
-  steel_sector: 'Секторные стальные',
-  tnut: 'Сухари',
-  screw: 'Винты',
-  boring_fixture: 'Для расточки',
-};
-
-export const SUBTYPE_TITLES: Record<Subtype, string> = {
-  basic: 'Базовые',
-  tall_h38: 'Высокие H38',
-  tall_h60: 'Высокие H60',
-  tall_h80: 'Высокие H80',
-  pin: 'Со штифтом',
-  wide: 'Широкие',
-  extended: 'Удлинённые',
-};
-
-export const MATERIAL_TITLES: Record<Material, string> = {
-  steel: 'Сталь',
-  hardened_steel: 'Калёная сталь',
-  aluminium: 'Алюминий',
-};
 
 /** What the price is for: «за комплект из 3 шт.». */
 export function priceUnit({ type, piecesPerSet }: Product): string {

@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useRouteQuery } from '@/api/client/queries';
 import { pointsRoutes } from '@/api/contract/points';
+import { TYPE_TITLES } from '@/api/contract/product-titles';
 import type { ProductType } from '@/api/contract/products';
 import { formatCount } from '@/utils/format';
 import { MAX_POINTS_PERCENT, tierFor } from '@/utils/points';
-import { SEARCH_FIELD, TYPE_TITLES } from '../catalog/wording';
+import { SEARCH_FIELD } from '../catalog/wording';
 import { ProductDrawing } from '../drawings/ProductDrawing';
 import {
   Button,

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useCart } from '@/api/client/cart';
 import { useKit } from '@/api/client/products';
+import { TYPE_TITLES } from '@/api/contract/product-titles';
 import { unitOf, type Kit, type Product } from '@/api/contract/products';
 import { findLine } from '@/utils/cart';
 import type { ChuckRef } from '@/utils/fit/chuck';
@@ -9,7 +10,6 @@ import { askManager } from '../chat/ask-manager';
 import { addWithToast } from '../cart/add-with-toast';
 import { FitBadge } from '../catalog/FitNotice';
 import { StockBadge } from '../catalog/ProductRow';
-import { TYPE_TITLES } from '../catalog/wording';
 import { Button, Checkbox, Divider, Notice, QueryState, Row, space, Stack, Text } from '../ui';
 import { MountingSheetLink } from './MountingSheetLink';
 

@@ -20,7 +20,7 @@ export const chuckModels = pgTable(
     /** Models of one family take the same T-nuts. */
     slotFamily: text().notNull(),
     maxRpm: integer(),
-    evidence: text({ enum: ['source', 'partial', 'recalled'] }).notNull(),
+    evidence: text({ enum: ['source', 'partial', 'recalled', 'shop'] }).notNull(),
     source: text(),
     isConfirmed: boolean().notNull().default(false),
   },
