@@ -6,10 +6,17 @@ import { settingsRoutes } from '@/api/contract/settings';
 import { modelId, placeOrder, putInCart, stockOf } from '@/tests/support/ordering';
 import { shopForThisFile } from '@/tests/support/shop-for-file';
 
-const shop = shopForThisFile();
+const shop = await shopForThisFile();
 
 const B_208 = { serration: '1.5x60', slotMm: 14, bolt: 'M12', spacingMm: 25, diameterMm: 200 } as const;
-const JAW = { name: 'Кулачки свои', type: 'soft', material: 'steel', priceKopecks: 4500_00, weightG: 2400, piecesPerSet: 3 } as const;
+const JAW = {
+  name: 'Кулачки свои',
+  type: 'soft',
+  material: 'steel',
+  priceKopecks: 4500_00,
+  weightG: 2400,
+  piecesPerSet: 3,
+} as const;
 const MODEL = {
   ...B_208,
   ...{ aliases: [], bodyDiameterMm: 210, jawCount: 3, mountKind: 'serrated', slotFamily: null, maxRpm: null },
@@ -18,33 +25,53 @@ const MODEL = {
 };
 
 async function idsThatFit(chuckModelId: string, type?: string) {
-  const { items } = await shop.guest.call(productRoutes.listProducts, { query: { chuckModelId, type, limit: 1000 } });
+  const { items } = await shop.guest.call(productRoutes.listProducts, {
+    query: { chuckModelId, type, limit: 1000 },
+  });
   return new Map(items.map(({ id, fit }) => [id, fit]));
 }
 
 describe('products', () => {
   it('sells a new jaw to the chucks that its mounting fits, and finds it by its new name', async () => {
     const manager = await shop.signInManager();
-    const { id } = await manager.call(office.addProduct, { body: { ...JAW, ...B_208, sku: 'OWN-1', heightMm: 40 } });
+    const { id } = await manager.call(office.addProduct, {
+      body: { ...JAW, ...B_208, sku: 'OWN-1', heightMm: 40 },
+    });
     expect((await idsThatFit(await modelId(shop, 'B-208'))).get(id)).toBe('confirmed');
     expect((await idsThatFit(await modelId(shop, 'B-206'))).has(id)).toBe(false);
 
-    const changed = await manager.call(office.changeProduct, { params: { id }, body: { name: 'Кулачки бронзовые', widthMm: 35 } });
+    const changed = await manager.call(office.changeProduct, {
+      params: { id },
+      body: { name: 'Кулачки бронзовые', widthMm: 35 },
+    });
     expect(changed).toMatchObject({ heightMm: 40, widthMm: 35, priceKopecks: 4500_00 });
     const found = await shop.guest.call(productRoutes.listProducts, { query: { q: 'бронзовый' } });
     expect(found.items).toMatchObject([{ id, sizes: { heightMm: 40, widthMm: 35 } }]);
     const { items } = await manager.call(settingsRoutes.listChanges, { query: { subject: `product:${id}` } });
     expect(items).toMatchObject([
-      { manager: manager.email, summary: 'OWN-1. Наименование: Кулачки свои → Кулачки бронзовые; Ширина, мм: — → 35' },
+      {
+        manager: manager.email,
+        summary: 'OWN-1. Наименование: Кулачки свои → Кулачки бронзовые; Ширина, мм: — → 35',
+      },
       { summary: 'OWN-1. Новый товар' },
     ]);
   });
 
   it('refuses a listing that contradicts the chuck, and names the dimension', async () => {
     const manager = await shop.signInManager();
-    const body = { ...JAW, ...B_208, sku: 'OWN-2', spacingMm: 30, listedModelIds: [await modelId(shop, 'B-208')] };
+    const body = {
+      ...JAW,
+      ...B_208,
+      sku: 'OWN-2',
+      spacingMm: 30,
+      listedModelIds: [await modelId(shop, 'B-208')],
+    };
     await expect(manager.call(office.addProduct, { body })).rejects.toMatchObject({
-      fields: { listedModelIds: expect.stringMatching(/B-208\. Между отверстиями: у патрона 25\sмм, у кулачков 30\sмм/) },
+      fields: {
+        listedModelIds: expect.stringMatching(
+          /B-208\. Между отверстиями: у патрона 25\sмм, у кулачков 30\sмм/,
+        ),
+      },
     });
   });
 
@@ -70,10 +97,15 @@ describe('products', () => {
     const { default: sharp } = await import('sharp');
     const manager = await shop.signInManager();
     const { id } = await manager.call(office.addProduct, { body: { ...JAW, sku: 'OWN-7' } });
-    const file = await sharp({ create: { width: 60, height: 40, channels: 3, background: 'grey' } }).png().toBuffer();
+    const file = await sharp({ create: { width: 60, height: 40, channels: 3, background: 'grey' } })
+      .png()
+      .toBuffer();
     const [photo] = (await manager.call(office.addPhoto, { params: { id }, file })).photos;
     expect((await shop.guest.call(productRoutes.getProduct, { params: { id } })).photos).toEqual([photo.url]);
-    expect(await sharp(await shop.guest.download(photo.url)).metadata()).toMatchObject({ format: 'jpeg', width: 60 });
+    expect(await sharp(await shop.guest.download(photo.url)).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 60,
+    });
     await manager.call(office.removePhoto, { params: { id, photoId: photo.id } });
     await expect(shop.guest.download(photo.url)).rejects.toThrow('404');
   });
@@ -94,7 +126,9 @@ describe('the register', () => {
   it('refuses a second model of one name, and the confirmation of a row with a blank', async () => {
     const manager = await shop.signInManager();
     const add = (values: object) => manager.call(office.addModel, { body: { ...MODEL, ...values } });
-    await expect(add({ brand: 'kitagawa', model: 'В 208' })).rejects.toThrow('Так уже называется Kitagawa B-208');
+    await expect(add({ brand: 'kitagawa', model: 'В 208' })).rejects.toThrow(
+      'Так уже называется Kitagawa B-208',
+    );
     await expect(add({ model: 'УП-201', bolt: null, isConfirmed: true })).rejects.toMatchObject({
       fields: { bolt: expect.stringContaining('заполните все размеры') },
     });
@@ -108,7 +142,10 @@ describe('the register', () => {
       body: { ...JAW, sku: 'NUT-8', type: 'tnut', slotMm: 14, bolt: 'M12', holes: 1, slotFamily },
     });
     expect([...(await idsThatFit(id, 'tnut')).keys()]).toEqual([nut.id]);
-    await manager.call(office.changeModel, { params: { id }, body: { ...body, slotFamily: 'Kitagawa B-208' } });
+    await manager.call(office.changeModel, {
+      params: { id },
+      body: { ...body, slotFamily: 'Kitagawa B-208' },
+    });
     const joined = [...(await idsThatFit(id, 'tnut')).keys()];
     expect(joined).toHaveLength(2);
     expect([...(await idsThatFit(await modelId(shop, 'B-208'), 'tnut')).keys()]).toEqual(joined);
@@ -118,7 +155,9 @@ describe('the register', () => {
     const manager = await shop.signInManager();
     const body = { ...MODEL, model: 'УП-203', slotMm: null };
     const model = await manager.call(office.addModel, { body });
-    const jaw = await manager.call(office.addProduct, { body: { ...JAW, ...B_208, sku: 'OWN-9', listedModelIds: [model.id] } });
+    const jaw = await manager.call(office.addProduct, {
+      body: { ...JAW, ...B_208, sku: 'OWN-9', listedModelIds: [model.id] },
+    });
     expect((await idsThatFit(model.id)).get(jaw.id)).toBe('confirmed');
     await manager.call(office.changeModel, { params: model, body: { ...body, slotMm: 17 } });
     expect((await idsThatFit(model.id)).has(jaw.id)).toBe(false);

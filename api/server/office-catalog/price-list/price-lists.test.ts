@@ -7,7 +7,7 @@ import { addProduct, modelId, placeOrder, putInCart, stockOf } from '@/tests/sup
 import { shopForThisFile } from '@/tests/support/shop-for-file';
 import { cellsOf } from '@/tests/support/spreadsheets';
 
-const shop = shopForThisFile();
+const shop = await shopForThisFile();
 
 async function importList(file: string | Buffer, apply = true) {
   const manager = await shop.signInManager();
@@ -18,7 +18,8 @@ const shown = (id: string) => shop.guest.call(productRoutes.getProduct, { params
 
 it('previews a short list, and then changes only prices and stock', async () => {
   const [one, other] = [await addProduct(shop, { sku: 'KC-1' }), await addProduct(shop, { sku: 'KC-2' })];
-  const file = 'Артикул;Номенклатура;Цена;Остаток\nКулачки сырые;;;7\nкс-1;Из 1С;1 234,50;7\nKC-2;Из 1С;10 000;\nЧУЖ-1;Масло;5;5';
+  const file =
+    'Артикул;Номенклатура;Цена;Остаток\nКулачки сырые;;;7\nкс-1;Из 1С;1 234,50;7\nKC-2;Из 1С;10 000;\nЧУЖ-1;Масло;5;5';
   expect(await importList(file, false)).toMatchObject({
     rows: [
       { sku: 'кс-1', priceKopecks: 1234_50, stockQty: 7 },
@@ -34,7 +35,12 @@ it('previews a short list, and then changes only prices and stock', async () => 
   expect(await shown(one.id)).toMatchObject({ priceKopecks: 10_000_00 });
 
   expect(await importList(file)).toMatchObject({ changed: 2, created: 0, isApplied: true });
-  expect(await shown(one.id)).toMatchObject({ sku: 'KC-1', name: one.name, priceKopecks: 1234_50, stockQty: 7 });
+  expect(await shown(one.id)).toMatchObject({
+    sku: 'KC-1',
+    name: one.name,
+    priceKopecks: 1234_50,
+    stockQty: 7,
+  });
   expect(await shown(other.id)).toMatchObject({ stockQty: 0 });
 });
 
@@ -42,7 +48,14 @@ it('applies nothing while any row is bad, and names each', async () => {
   const good = await addProduct(shop, { sku: 'GOOD-1' });
   await addProduct(shop, { sku: '00077', barcodes: ['4600000000015'] });
   for (const sku of ['BAD-1', 'BAD-2', 'BAD-3']) await addProduct(shop, { sku });
-  const rows = ['GOOD-1;5;1;', 'good-1;6;1;', '77;5;1;', 'BAD-1;;1;', 'BAD-2;5;1,5;', 'BAD-3;5;1;4600000000015'];
+  const rows = [
+    'GOOD-1;5;1;',
+    'good-1;6;1;',
+    '77;5;1;',
+    'BAD-1;;1;',
+    'BAD-2;5;1,5;',
+    'BAD-3;5;1;4600000000015',
+  ];
   const { errors, isApplied } = await importList(['Артикул;Цена;Остаток;Штрихкод', ...rows].join('\n'));
   expect(errors).toEqual([
     { row: 3, message: 'Артикул good-1 уже был в строке 2. Оставьте одну строку' },
@@ -65,13 +78,18 @@ it('does not free what open orders hold', async () => {
 });
 
 it('creates products from the full list, and refuses a chuck that they cannot fit', async () => {
-  const header = 'Артикул;Наименование;Тип товара;Материал;Цена;Остаток;Штук в комплекте;Масса комплекта, г;Типоразмер патрона, мм;Зубчатка;Паз или шип, мм;Резьба;Между отверстиями, мм;Подходит к патронам';
+  const header =
+    'Артикул;Наименование;Тип товара;Материал;Цена;Остаток;Штук в комплекте;Масса комплекта, г;Типоразмер патрона, мм;Зубчатка;Паз или шип, мм;Резьба;Между отверстиями, мм;Подходит к патронам';
   const row = 'NEW-1;Кулачки новые;сырые;Сталь;4 500;3;3;2 400;200;1,5х60;14;м12;25';
   expect((await importList(`${header}\n${row};kitagawa b206`)).errors).toEqual([
     { row: 2, message: expect.stringContaining('Не подходит к Kitagawa B-206') },
   ]);
-  expect(await importList(`${header}\n${row};В-208`)).toMatchObject({ errors: [], created: 1, isApplied: true });
-  const query = { q: 'новые', chuckModelId: await modelId(shop, 'B-208') };
+  expect(await importList(`${header}\n${row};В-208`)).toMatchObject({
+    errors: [],
+    created: 1,
+    isApplied: true,
+  });
+  const query = { q: 'NEW-1', chuckModelId: await modelId(shop, 'B-208') };
   expect((await shop.guest.call(productRoutes.listProducts, { query })).items).toMatchObject([
     { sku: 'NEW-1', fit: 'confirmed', stockQty: 3, mounting: { serration: '1.5x60', bolt: 'M12' } },
   ]);
@@ -81,11 +99,24 @@ it('imports its own export unchanged, with text that never becomes a formula', a
   const manager = await shop.signInManager();
   const names = ['=HYPERLINK("a";"b")', '+7 <b>&amp; "кулачки"; 8″', '@_x0041_'];
   for (const [at, name] of names.entries()) {
-    const basics = { type: 'soft', material: 'steel', priceKopecks: 1999_99, weightG: 1000, piecesPerSet: 3 } as const;
+    const basics = {
+      type: 'soft',
+      material: 'steel',
+      priceKopecks: 1999_99,
+      weightG: 1000,
+      piecesPerSet: 3,
+    } as const;
     const listedModelIds = [await modelId(shop, 'B-208'), await modelId(shop, 'HS-08')];
-    const odd = { barcodes: [`00${at}`, `УТ-0000123${at}`], spacingMm: at ? null : 25, lengthMm: 15.875, isWithdrawn: at === 1 };
+    const odd = {
+      barcodes: [`00${at}`, `УТ-0000123${at}`],
+      spacingMm: at ? null : 25,
+      lengthMm: 15.875,
+      isWithdrawn: at === 1,
+    };
     const sku = ['=1+1', '000450', 'Итого-5'][at];
-    await manager.call(officeCatalogRoutes.addProduct, { body: { ...basics, ...odd, name, sku, listedModelIds } });
+    await manager.call(officeCatalogRoutes.addProduct, {
+      body: { ...basics, ...odd, name, sku, listedModelIds },
+    });
   }
   const exported = await shop.guest.download((await manager.call(priceListRoutes.linkExport)).url);
   const cells = cellsOf(exported).flat();
@@ -93,12 +124,22 @@ it('imports its own export unchanged, with text that never becomes a formula', a
   expect(cells.filter(({ v }) => names.includes(v as string)).map(({ t }) => t)).toEqual(['s', 's', 's']);
 
   const report = await importList(exported);
-  expect(report).toMatchObject({ errors: [], skipped: [], changes: [], unmentioned: 0, columns: { ignored: [] } });
+  expect(report).toMatchObject({
+    errors: [],
+    skipped: [],
+    changes: [],
+    unmentioned: 0,
+    columns: { ignored: [] },
+  });
   expect(report.rows).toHaveLength(await shop.db.$count(products));
   await expect(shop.guest.call(priceListRoutes.getExport)).rejects.toMatchObject({ code: 'not_found' });
 });
 
 it('refuses a file over 20 MB or 100,000 rows', async () => {
-  await expect(importList(Buffer.alloc(20 * 1024 * 1024 + 1, 'a'))).rejects.toMatchObject({ code: 'too_large' });
-  await expect(importList(`Артикул;Цена\n${'A;1\n'.repeat(100_001)}`)).rejects.toThrow(/больше 100\s000 строк/);
+  await expect(importList(Buffer.alloc(20 * 1024 * 1024 + 1, 'a'))).rejects.toMatchObject({
+    code: 'too_large',
+  });
+  await expect(importList(`Артикул;Цена\n${'A;1\n'.repeat(100_001)}`)).rejects.toThrow(
+    /больше 100\s000 строк/,
+  );
 });

@@ -34,12 +34,21 @@ describe('a list as people save it reads as the clean one', () => {
     ['windows-1251 with no-break spaces', inWindows1251(CSV.replaceAll(' ', '\u00a0'))],
     ['tabs', CSV.replaceAll(';', '\t')],
     ['commas and English numbers', 'Артикул,Цена,Остаток\n00123,"1,234.50",12\nКС-200,980.00,1500'],
-    ['other case, order and units', ' ОСТАТОК, шт ;"цена, руб.";артикул\n12 шт;1234,5 ₽; 00123\n1500;980 р.;КС-200'],
-    ['titles, blanks and totals', `Прайс, январь\n\n${CSV.replace('\nКС', '\n;;\n\nАртикул;Цена;Остаток\nКС')}Итого:;2 214,50;1 512`],
+    [
+      'other case, order and units',
+      ' ОСТАТОК, шт ;"цена, руб.";артикул\n12 шт;1234,5 ₽; 00123\n1500;980 р.;КС-200',
+    ],
+    [
+      'titles, blanks and totals',
+      `Прайс, январь\n\n${CSV.replace('\nКС', '\n;;\n\nАртикул;Цена;Остаток\nКС')}Итого:;2 214,50;1 512`,
+    ],
     ['1C’s three decimals', CSV.replace(';12\n', ';12,000\n').replace('1 500', '1 500,000')],
     ['a 1C report as XLSX', workbookOf(REPORT, 'xlsx', ['A4:A5', 'B4:B5', 'C4:D4'])],
     ['a 1C report as XLS', workbookOf(REPORT, 'biff8')],
-    ['a 1C report as CSV', REPORT.map((row) => row.map((cell) => (cell === 979.99999999 ? 980 : cell)).join(';')).join('\n')],
+    [
+      'a 1C report as CSV',
+      REPORT.map((row) => row.map((cell) => (cell === 979.99999999 ? 980 : cell)).join(';')).join('\n'),
+    ],
     [
       'the article under a merged heading, with zeros from its format',
       workbookOf([
@@ -70,7 +79,11 @@ describe('a list as people save it reads as the clean one', () => {
 describe('what is ambiguous names its row and cause', () => {
   it.each<[string | Buffer, number, string]>([
     ['Прайс\nАртикул;Цена опт;Цена розница\nA;1;2', 2, 'два столбца: «Цена опт» и «Цена розница»'],
-    ['Артикул;Цена;Остаток;\n;;Склад 1;Склад 2\nA;1;2;3', 2, 'два столбца: «Остаток Склад 1» и «Остаток Склад 2»'],
+    [
+      'Артикул;Цена;Остаток;\n;;Склад 1;Склад 2\nA;1;2;3',
+      2,
+      'два столбца: «Остаток Склад 1» и «Остаток Склад 2»',
+    ],
     ['Артикул;Цена без НДС\nA;100', 1, 'цена без НДС'],
     ['Артикул;Цена;Валюта\nA;100;RUB\nB;100;USD', 3, 'нужны цены в рублях'],
     ['Артикул;Цена;Штрихкод\nA;100;4,6E+12', 2, '«4,6E+12». Excel сократил число'],
@@ -82,7 +95,14 @@ describe('what is ambiguous names its row and cause', () => {
     ['Артикул;Название;Цена\n;Кулачки;100', 2, 'нет артикула'],
     ['Артикул,Цена,Остаток\nA,1234,50,7', 2, 'разделитель столбцов попал внутрь'],
     ['Артикул;Цена\nA;1\n"B;2\nC;3', 3, 'Кавычка'],
-    [workbookOf([['Артикул', 'Цена'], [new Date(2027, 0, 2), 5]]), 2, 'в дату'],
+    [
+      workbookOf([
+        ['Артикул', 'Цена'],
+        [new Date(2027, 0, 2), 5],
+      ]),
+      2,
+      'в дату',
+    ],
     [Buffer.from(`\ufeff${CSV}`, 'utf16le'), 1, 'дело в кодировке'],
     [workbookOf(REPORT).subarray(0, 900), 1, 'повреждён'],
     ['', 1, 'Не найдена строка заголовков'],

@@ -20,7 +20,7 @@ export interface PriceList {
   columns: PriceListReport['columns'];
 }
 
-const TOTAL = /^(итого|всего|общий итог|total)(?![а-яa-z])/i;
+const TOTAL = /^(итого|всего|общий итог|total)([\s:,]|$)/i;
 const ROUNDED_BY_EXCEL = /\d([.,]\d+)?[eе]\+\d/i;
 const ROUBLES = /^(rub|rur|руб|₽|643|$)/i;
 const EXACT_DIGITS = 1e15;
@@ -59,7 +59,8 @@ function readRows({ rows, header, isText }: Grid, columns: Columns): Pick<PriceL
     (key) => columns.get(key)?.at ?? -1,
   ) as [number, number, number];
   const currencyAt = header.columns.find(({ meaning }) => meaning === 'currency')?.at ?? -1;
-  const width = isText ? (rows[header.at]?.length ?? 0) : Infinity;
+  const headed = Math.max(rows[header.at]?.length ?? 0, ...header.columns.map(({ at }) => at + 1));
+  const width = isText ? headed : Infinity;
   dropStockDecimals(body, stockAt);
 
   for (const [index, cells] of body.entries()) {

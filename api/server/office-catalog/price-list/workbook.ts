@@ -9,7 +9,8 @@ function cellOf(field: Field, value: FieldValue): XLSX.CellObject | undefined {
   if (typeof value === 'number') {
     return field.kind === 'money' ? { t: 'n', v: value / 100, z: '#,##0.00' } : { t: 'n', v: value };
   }
-  const text = writeField(field, value);
+  // XLSX reads `_x0041_` as a letter's code, and the library does not escape it.
+  const text = writeField(field, value).replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_');
   return text ? { t: 's', v: text, z: '@' } : undefined;
 }
 
