@@ -10,7 +10,7 @@ export const favourite = z.object({
   priceAtAddKopecks: kopecks,
   /** It costs less now than when it was added. */
   priceDropped: z.boolean(),
-  /** It had run out when it was added, and is in stock now. */
+  /** It has been out of stock while it was a favourite, and is in stock now. */
   backInStock: z.boolean(),
 });
 export type Favourite = z.infer<typeof favourite>;

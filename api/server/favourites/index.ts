@@ -5,11 +5,19 @@ import { favouriteRoutes, MAX_FAVOURITES } from '@/api/contract/favourites';
 import { availableOf } from '../catalog/stock';
 import { products } from '../catalog/tables';
 import type { Fitment } from '../fitment';
+import type { Notifications } from '../notifications';
 import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
+import { watchFavourites } from './alerts';
 import { favourites } from './tables';
 
-export function registerFavourites({ http, db, clock }: Platform, { fitment }: { fitment: Fitment }): void {
+export function registerFavourites(
+  platform: Platform,
+  { fitment, notifications }: { fitment: Fitment; notifications: Notifications },
+): void {
+  const { http, db, clock } = platform;
+  watchFavourites(platform, notifications);
+
   http.handle(favouriteRoutes.listFavourites, async ({ user, query }) => {
     const rows = await db
       .select({ kept: favourites, row: products })
@@ -44,6 +52,7 @@ export function registerFavourites({ http, db, clock }: Platform, { fitment }: {
         productId,
         priceAtAddKopecks: row.priceKopecks,
         wasOutOfStock: availableOf(row) === 0,
+        isSoldOut: availableOf(row) === 0,
         addedAt: clock.now(),
       })
       .onConflictDoNothing();

@@ -10,7 +10,12 @@ export const favourites = pgTable(
       .notNull()
       .references(() => products.id, { onDelete: 'cascade' }),
     priceAtAddKopecks: bigint({ mode: 'number' }).notNull(),
+    /** The price in the last alert that went out. */
+    notifiedPriceKopecks: bigint({ mode: 'number' }),
+    /** At any time since it was added. */
     wasOutOfStock: boolean().notNull(),
+    /** When the alerts last looked. */
+    isSoldOut: boolean().notNull(),
     addedAt: moment().notNull(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.productId] })],

@@ -5,6 +5,7 @@ import { DAY_MS } from '@/utils/moscow-time';
 import { onlyRow, type Db } from '../platform/database';
 import type { Job } from '../platform/jobs';
 import type { Platform } from '../platform/platform';
+import { lockUser } from '../platform/user-lock';
 import { isWanted } from './prefs';
 import { notifications } from './tables';
 
@@ -20,8 +21,16 @@ export interface NewNotification {
 
 export type StoredNotification = typeof notifications.$inferSelect;
 
-/** False drops the notification. New wording replaces the old, as when the price has fallen further. */
-export type StillTrue = (held: StoredNotification) => Promise<boolean | { title: string; body: string }>;
+/** Replaces the held wording, as when the price has fallen further. */
+interface Revision {
+  title: string;
+  body: string;
+  /** Runs in the transaction that sends it. */
+  onSent(tx: Db): Promise<void>;
+}
+
+/** False drops the notification. */
+export type StillTrue = (held: StoredNotification) => Promise<boolean | Revision>;
 
 export interface Notifications {
   /** Queues it in the caller's transaction, in place of a held one of the same kind and subject. */
@@ -49,9 +58,13 @@ export function createOutbox(
       (await isWanted(db, held.userId, held.kind)) && ((await checks.get(held.kind)?.(held)) ?? true);
     if (!verdict) return void (await db.delete(notifications).where(thisOne));
     await db.transaction(async (tx) => {
-      const change = { ...(verdict === true ? {} : verdict), sentAt: clock.now() };
+      await lockUser(tx, held.userId);
+      const revision = verdict === true ? undefined : verdict;
+      const change = { title: revision?.title, body: revision?.body, sentAt: clock.now() };
       const [sent] = await tx.update(notifications).set(change).where(thisOne).returning();
-      if (sent) await push(tx, sent);
+      if (!sent) return;
+      await revision?.onSent(tx);
+      await push(tx, sent);
     });
   });
 
