@@ -1,6 +1,8 @@
 import { registerAccounts, type Accounts } from './accounts';
 import { accountsEnvironment } from './accounts/environment';
 import { registerCart, type Cart } from './cart';
+import { registerChat } from './chat';
+import { languageModelEnvironment } from './chat/environment';
 import { registerCompanies } from './companies';
 import { registerDelivery, type Delivery } from './delivery';
 import { deliveryEnvironment } from './delivery/environment';
@@ -51,6 +53,7 @@ const ENVIRONMENT = {
   apns: apnsEnvironment,
   fcm: fcmEnvironment,
   plates: platesEnvironment,
+  languageModel: languageModelEnvironment,
 };
 
 /** Opens the database and joins the concepts, from the lowest row to the highest. Nothing runs yet. */
@@ -79,6 +82,7 @@ export async function openShop(variables: Variables, demo?: DemoParts): Promise<
   await registerTooling(platform, below);
   registerFavourites(platform, below);
   const priceLists = registerOfficeCatalog(platform, below);
+  await registerChat(platform, config.languageModel, below);
 
   await serveWebsite(http.server);
   await jobs.open();

@@ -73,6 +73,32 @@ CREATE TABLE "products" (
 	CONSTRAINT "products_stock" CHECK ("products"."reserved" >= 0 and "products"."on_hand" >= 0)
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"thread_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sender" text NOT NULL,
+	"text" text NOT NULL,
+	"photo_id" uuid,
+	"product_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"chuck" jsonb,
+	"choices" text[] DEFAULT '{}' NOT NULL,
+	"awaits_consultant" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "chat_messages_thread_id_seq_pk" PRIMARY KEY("thread_id","seq"),
+	CONSTRAINT "chat_messages_threadId_id_unique" UNIQUE("thread_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "chat_threads" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"mode" text DEFAULT 'ai' NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"waiting_since" timestamp with time zone,
+	"memory" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "buyer_profiles" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -182,7 +208,9 @@ CREATE TABLE "favourites" (
 	"user_id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
 	"price_at_add_kopecks" bigint NOT NULL,
+	"notified_price_kopecks" bigint,
 	"was_out_of_stock" boolean NOT NULL,
+	"is_sold_out" boolean NOT NULL,
 	"added_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "favourites_user_id_product_id_pk" PRIMARY KEY("user_id","product_id")
 );
@@ -353,6 +381,8 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "cart_additions" ADD CONSTRAINT "cart_additions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cart_lines" ADD CONSTRAINT "cart_lines_product_id_products_id_fk" FOREIGN KEY ("product_id") REFERENCES "public"."products"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_thread_id_chat_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."chat_threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_threads" ADD CONSTRAINT "chat_threads_id_users_id_fk" FOREIGN KEY ("id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "buyer_profiles" ADD CONSTRAINT "buyer_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "delivery_quotes" ADD CONSTRAINT "delivery_quotes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_addresses" ADD CONSTRAINT "saved_addresses_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -376,6 +406,7 @@ CREATE INDEX "products_position_index" ON "products" USING btree ("position");--
 CREATE INDEX "products_type_position_index" ON "products" USING btree ("type","position");--> statement-breakpoint
 CREATE INDEX "products_listed_model_ids_index" ON "products" USING gin ("listed_model_ids");--> statement-breakpoint
 CREATE INDEX "products_search_text_index" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "chat_threads_waiting_since_index" ON "chat_threads" USING btree ("waiting_since") WHERE "chat_threads"."mode" = 'manager';--> statement-breakpoint
 CREATE INDEX "delivery_quotes_user_id_index" ON "delivery_quotes" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_addresses_user_id_key_index" ON "saved_addresses" USING btree ("user_id","key");--> statement-breakpoint
 CREATE UNIQUE INDEX "shipments_order_id_attempt_index" ON "shipments" USING btree ("order_id","attempt");--> statement-breakpoint
