@@ -23,3 +23,16 @@ export function findLine<Line extends CartLine>(
 export function addedQty(current: number, added: number): number {
   return Math.max(0, Math.min(MAX_LINE_QTY, current + added));
 }
+
+export interface QtyChange {
+  /** Negative takes away. */
+  qty: number;
+  /** The quantity that the buyer was looking at. Without it the change is summed into any. */
+  seenQty?: number;
+}
+
+/** Null for a conflict: the line was changed elsewhere, and to something else. That other change stands. */
+export function changedQty(current: number, { qty, seenQty = current }: QtyChange): number | null {
+  const wanted = addedQty(seenQty, qty);
+  return current === seenQty || current === wanted ? wanted : null;
+}

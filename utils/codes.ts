@@ -3,7 +3,7 @@ import { sum } from './money';
 export const MAX_CODE_LENGTH = 500;
 
 /** Cyrillic capitals that cannot be told from Latin ones on a label, and those Latin ones. */
-export const LOOKALIKES = { cyrillic: 'АВЕКМНОРСТХ', latin: 'ABEKMHOPCTX' };
+const LOOKALIKES = { cyrillic: 'АВЕКМНОРСТХ', latin: 'ABEKMHOPCTX' };
 
 const GTIN_LENGTHS = [8, 12, 13, 14];
 
@@ -24,12 +24,9 @@ function isGtin(text: string): boolean {
   return hasShape && checkDigitOf(text.slice(0, -1)) === Number(text.at(-1));
 }
 
-/** The same number as EAN-8, UPC-A, EAN-13 and GTIN-14, wherever its leading zeros allow. */
-function spellingsOfGtin(gtin: string): string[] {
-  const digits = gtin.replace(/^0+/, '');
-  return GTIN_LENGTHS.filter((length) => length >= digits.length).map((length) =>
-    digits.padStart(length, '0'),
-  );
+/** The EAN-8, EAN-13 or GTIN-14, whichever is the shortest that holds the number. */
+function shortestOf(gtin: string): string {
+  return gtin.padStart(14, '0').replace(/^0{6}|^0/, '');
 }
 
 /** An article or accounting code without its case, spaces and alphabet. Leading zeros count. */
@@ -51,13 +48,7 @@ export function canonicalCode(raw: string): string {
     .replace(SCANNER_PREFIX, '');
   const text = marked.replaceAll('\x1d', '');
   const gtin = [GS1_GTIN.exec(marked)?.[1], text].find((one) => one !== undefined && isGtin(one));
-  return (gtin && spellingsOfGtin(gtin).find(({ length }) => length !== 12)) ?? text;
-}
-
-/** Every form in which a catalog may hold this code. */
-export function storedFormsOf(raw: string): string[] {
-  const code = canonicalCode(raw);
-  return isGtin(code) ? spellingsOfGtin(code) : [...new Set([code, raw.trim()])];
+  return gtin ? shortestOf(gtin) : text;
 }
 
 const SIGHTING_GAP_MS = 1500;

@@ -1,111 +1,90 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { useMemo } from 'react';
 import { cartRoutes, type Cart, type CartLineView } from '@/api/contract/cart';
-import type { Product } from '@/api/contract/products';
-import { addedQty, findLine } from '@/utils/cart';
-import type { ChuckRef } from '@/utils/fit/chuck';
+import { addedQty, changedQty, findLine } from '@/utils/cart';
 import { sum } from '@/utils/money';
-import { invalidate, queryClient, routeKey, useRouteQuery } from './queries';
-import { call, useSession } from './session';
+import { useCartQueue, type CartEdit, type LineChange } from './cart-queue';
+import { queryClient, routeKey, useRouteQuery } from './queries';
+import { useSession } from './session';
+import { useIsOnline } from './transport';
 
-export interface Addition {
-  product: Product;
-  qty: number;
-  chuck?: ChuckRef | null;
+export type Addition = Omit<LineChange, 'seenQty'>;
+
+function withChange(lines: CartLineView[], change: LineChange): CartLineView[] {
+  const { product, chuck = null } = change;
+  const line = findLine(lines, { productId: product.id, chuck });
+  const qty = changedQty(line?.qty ?? 0, change);
+  if (qty === null) return lines;
+  const changed = { ...(line ?? { productId: product.id, product, chuck, chuckTitle: null }), qty };
+  return (line ? lines.map((other) => (other === line ? changed : other)) : [...lines, changed]).filter(
+    (one) => one.qty > 0,
+  );
 }
 
-// The id stays until the lines have been summed into an account's cart, so a retry sums nothing twice.
-const emptyGuestCart = (): { id: string | null; lines: CartLineView[] } => ({ id: null, lines: [] });
-const useGuestCart = create(
-  persist(emptyGuestCart, { name: 'guest-cart', version: 1, storage: createJSONStorage(() => AsyncStorage) }),
-);
+/** The server's last word, with the edits that it has yet to hear. */
+function linesOf(saved: Cart | undefined, edits: CartEdit[]): CartLineView[] {
+  return edits.flatMap(({ changes }) => changes).reduce(withChange, saved?.lines ?? []);
+}
+
+const savedCart = (): Cart | undefined => queryClient.getQueryData(routeKey(cartRoutes.getCart));
+const shownLines = (): CartLineView[] => linesOf(savedCart(), useCartQueue.getState().edits);
+
+function shownQty({ product, chuck }: Addition): number {
+  return findLine(shownLines(), { productId: product.id, chuck })?.qty ?? 0;
+}
+
+function enqueue(changes: LineChange[]): void {
+  const { account } = useSession.getState();
+  const edit = { id: randomUUID(), changes };
+  useCartQueue.setState(({ edits }) => {
+    if (account) return { ownerId: account.id, edits: [...edits, edit] };
+    const lines = linesOf(undefined, [...edits, edit]);
+    const whole = { id: edit.id, changes: lines.map(({ product, qty, chuck }) => ({ product, qty, chuck })) };
+    return { ownerId: null, edits: lines.length > 0 ? [whole] : [] };
+  });
+}
+
+/** Shows the additions at once, and queues them for the server. Gives the additions that would undo them. */
+export function addToCart(additions: Addition[]): Addition[] {
+  // One made with no connection may arrive days later, and then must not pile onto a line changed since.
+  const isGuarded = !useIsOnline.getState() && savedCart() !== undefined;
+  const seen = additions.map((addition) => ({ ...addition, seenQty: shownQty(addition) }));
+  enqueue(isGuarded ? seen : additions);
+  return seen.map(({ seenQty, ...one }) => ({ ...one, qty: seenQty - addedQty(seenQty, one.qty) }));
+}
+
+export function setLineQty({ product, chuck }: CartLineView, qty: number): void {
+  const seenQty = shownQty({ product, chuck, qty });
+  if (qty !== seenQty) enqueue([{ product, chuck, seenQty, qty: qty - seenQty }]);
+}
 
 /** How many changes the server has yet to confirm. */
-export const usePendingEdits = create<number>(() => 0);
+export function usePendingEdits(productId?: string): number {
+  const touches = ({ product }: LineChange): boolean => !productId || product.id === productId;
+  return useCartQueue(({ ownerId, edits }) =>
+    ownerId ? edits.filter(({ changes }) => changes.some(touches)).length : 0,
+  );
+}
 
-const isGuest = (): boolean => useSession.getState().account === null;
-const cartOf = (lines: CartLineView[]): Cart => ({
-  lines,
-  subtotalKopecks: sum(lines.map(({ product, qty }) => product.priceKopecks * qty)),
-});
-
-function withQty(
-  lines: CartLineView[],
-  { product, chuck = null }: Omit<Addition, 'qty'>,
-  qtyFrom: (current: number) => number,
-): CartLineView[] {
-  const line = findLine(lines, { productId: product.id, chuck });
-  const changed = {
-    ...(line ?? { productId: product.id, product, chuck, chuckTitle: null }),
-    qty: qtyFrom(line?.qty ?? 0),
+export function useCartNotices(): { notices: string[]; dismiss(): void } {
+  return {
+    notices: useCartQueue(({ notices }) => notices),
+    dismiss: () => useCartQueue.setState({ notices: [] }),
   };
-  return (line ? lines.map((other) => (other === line ? changed : other)) : [...lines, changed]).filter(
-    ({ qty }) => qty > 0,
-  );
 }
-
-let lastEdit: Promise<unknown> = Promise.resolve();
-
-/** Shows the change at once, and sends changes one at a time so that they arrive in order. */
-async function edit(
-  change: (lines: CartLineView[]) => CartLineView[],
-  send: () => Promise<Cart>,
-): Promise<void> {
-  if (isGuest())
-    return void useGuestCart.setState(({ id, lines }) => ({ id: id ?? randomUUID(), lines: change(lines) }));
-  const queryKey = routeKey(cartRoutes.getCart);
-  const before = queryClient.getQueryData<Cart>(queryKey);
-  usePendingEdits.setState((count) => count + 1, true);
-  void queryClient.cancelQueries({ queryKey }, { revert: false });
-  queryClient.setQueryData(queryKey, cartOf(change(before?.lines ?? [])));
-  const sent = lastEdit.then(send, send);
-  lastEdit = sent;
-  try {
-    const cart = await sent;
-    if (lastEdit === sent) queryClient.setQueryData(queryKey, cart);
-  } catch (error) {
-    if (!isGuest()) queryClient.setQueryData(queryKey, before);
-    void invalidate(cartRoutes.getCart);
-    throw error;
-  } finally {
-    usePendingEdits.setState((count) => count - 1, true);
-  }
-}
-
-export function addToCart(additions: Addition[], id = randomUUID()): Promise<void> {
-  const lines = additions.map(({ product, qty, chuck }) => ({ productId: product.id, qty, chuck }));
-  return edit(
-    (current) => additions.reduce((all, one) => withQty(all, one, (qty) => addedQty(qty, one.qty)), current),
-    () => call(cartRoutes.addLines, { body: { id, lines } }),
-  );
-}
-
-export function setLineQty(line: CartLineView, qty: number): Promise<void> {
-  return edit(
-    (current) => withQty(current, line, () => qty),
-    () =>
-      call(cartRoutes.setLine, { params: { productId: line.productId }, body: { qty, chuck: line.chuck } }),
-  );
-}
-
-useSession.subscribe(({ account }, { account: before }) => {
-  if (before && !account) useGuestCart.setState(emptyGuestCart());
-  const { id, lines } = useGuestCart.getState();
-  // After a failure the lines stay on the device, and the next refresh of the session tries again.
-  if (account && id && lines.length > 0)
-    addToCart(lines, id).then(
-      () => useGuestCart.setState(emptyGuestCart()),
-      () => undefined,
-    );
-});
 
 /** The account's cart, or a guest's own on this device. */
 export function useCart(): Pick<UseQueryResult<Cart>, 'data' | 'error' | 'isFetching' | 'refetch'> {
-  const isSignedIn = useSession(({ account }) => account !== null);
-  const guestLines = useGuestCart(({ lines }) => lines);
-  const { data, error, isFetching, refetch } = useRouteQuery(cartRoutes.getCart, {}, { offline: true });
-  return { data: isSignedIn ? data : cartOf(guestLines), error, isFetching, refetch };
+  const isGuest = useSession(({ account }) => account === null);
+  const edits = useCartQueue((queue) => queue.edits);
+  // A reading between an edit's arrival and its reply would count that edit twice.
+  const options = { offline: true, enabled: edits.length === 0 };
+  const { data: saved, error, isFetching, refetch } = useRouteQuery(cartRoutes.getCart, {}, options);
+  const data = useMemo(() => {
+    if (!isGuest && edits.length === 0) return saved;
+    const lines = linesOf(saved, edits);
+    return { lines, subtotalKopecks: sum(lines.map(({ product, qty }) => product.priceKopecks * qty)) };
+  }, [isGuest, saved, edits]);
+  return { data, error, isFetching, refetch };
 }

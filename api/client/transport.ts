@@ -33,6 +33,12 @@ export function messageOf(error: unknown): string {
   return isExpected ? error.message : 'Что-то пошло не так. Попробуйте ещё раз';
 }
 
+/** True when the same call may well succeed a little later. */
+export function isPassing(error: unknown): boolean {
+  if (error instanceof ApiError) return error.code === 'rate_limited' || error.code === 'unavailable';
+  return error instanceof NoAnswerError;
+}
+
 function formOf(field: string, file: Upload): FormData {
   const form = new FormData();
   form.append(field, file as Blob);

@@ -24,6 +24,11 @@ const addition = z.object({
   chuck: chuckRef.nullish(),
 });
 
+const edit = addition.extend({
+  /** The quantity that the buyer saw. A line that has changed since then is left as it is. */
+  seenQty: z.int().min(0).max(MAX_LINE_QTY).optional(),
+});
+
 export const finding = z.object({
   /** Stays the same while the finding does, so that it can be dismissed. */
   id: z.string(),
@@ -59,7 +64,8 @@ export const cartRoutes = {
     method: 'POST',
     path: '/cart/additions',
     summary: 'Sum lines into the cart, up to 999 each. An `id` that was already applied changes nothing',
-    body: z.object({ id, lines: z.array(addition).min(1).max(MAX_CART_LINES) }),
-    response: cart,
+    body: z.object({ id, lines: z.array(edit).min(1).max(MAX_CART_LINES) }),
+    /** `conflicts` names the products whose lines did not match their `seenQty`. */
+    response: cart.extend({ conflicts: z.array(id) }),
   }),
 };

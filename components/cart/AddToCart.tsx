@@ -1,14 +1,9 @@
 import type { ReactNode } from 'react';
 import { setLineQty, useCart, type Addition } from '@/api/client/cart';
-import { messageOf } from '@/api/client/transport';
 import type { CartLineView } from '@/api/contract/cart';
-import { Button, Stepper, toast } from '@/components/ui';
+import { Button, Stepper } from '@/components/ui';
 import { findLine, MAX_LINE_QTY } from '@/utils/cart';
 import { addWithToast } from './add-with-toast';
-
-export function changeLine(line: CartLineView, qty: number): void {
-  setLineQty(line, qty).catch((error: unknown) => toast(messageOf(error)));
-}
 
 export function LineStepper({ line, min }: { line: CartLineView; min: number }): ReactNode {
   const label = `Количество, ${line.product.sku}`;
@@ -18,7 +13,7 @@ export function LineStepper({ line, min }: { line: CartLineView; min: number }):
       min={min}
       max={MAX_LINE_QTY}
       value={line.qty}
-      onChange={(qty) => changeLine(line, qty)}
+      onChange={(qty) => setLineQty(line, qty)}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useCart } from '@/api/client/cart';
+import { setLineQty, useCart, usePendingEdits } from '@/api/client/cart';
 import { useRouteQuery } from '@/api/client/queries';
 import { useIsOnline } from '@/api/client/transport';
 import type { CartLineView } from '@/api/contract/cart';
@@ -22,7 +22,8 @@ import {
 import { chuckKey } from '@/utils/fit/chuck';
 import { formatMoney } from '@/utils/money';
 import { KOPECKS_PER_POINT, maxPoints } from '@/utils/points';
-import { changeLine, LineStepper } from './AddToCart';
+import { LineStepper } from './AddToCart';
+import { CartNotices } from './CartNotices';
 import { LineFit } from './LineFit';
 import { PointsField } from './PointsField';
 import { SetCheck } from './SetCheck';
@@ -30,6 +31,7 @@ import { Total } from './Total';
 
 function Line({ line }: { line: CartLineView }): ReactNode {
   const { product, qty, chuck } = line;
+  const [isOnline, pendingEdits] = [useIsOnline(), usePendingEdits(product.id)];
   const open = (): void => router.push({ pathname: '/products/[id]', params: { ...chuck, id: product.id } });
   return (
     <Stack padding="lg" gap="sm">
@@ -46,13 +48,14 @@ function Line({ line }: { line: CartLineView }): ReactNode {
         <LineFit fit={product.fit} chuckTitle={line.chuckTitle} />
       )}
       {qty > product.stockQty && <Badge tone="danger" label={`На складе осталось ${product.stockQty}`} />}
+      {!isOnline && pendingEdits > 0 && <Badge icon="clock" label="Сохраним, когда появится связь" />}
       <Row wrap>
         <LineStepper line={line} min={1} />
         <IconButton
           icon="trash"
           color="muted"
           label={`Убрать: ${product.name}`}
-          onPress={() => changeLine(line, 0)}
+          onPress={() => setLineQty(line, 0)}
         />
         <Text variant="strong" align="right" style={{ flexGrow: 1 }}>
           {formatMoney(product.priceKopecks * qty)}
@@ -82,6 +85,7 @@ export default function CartScreen(): ReactNode {
   );
   return (
     <Screen title="Корзина" footer={footer}>
+      <CartNotices />
       <SetCheck lines={cart.data?.lines ?? []} />
       <QueryState query={cart}>
         {({ lines }) =>

@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { addToCart } from '@/api/client/cart';
 import { useRouteQuery } from '@/api/client/queries';
-import { messageOf } from '@/api/client/transport';
 import { cartRoutes, type CartLineView, type Finding } from '@/api/contract/cart';
-import { Button, Notice, Row, toast } from '@/components/ui';
+import { Button, Notice, Row } from '@/components/ui';
 
 function fixLabel({ kind, fix }: Finding): string {
   if (kind === 'missing') return 'Добавить';
@@ -26,11 +25,7 @@ export function SetCheck({ lines }: { lines: CartLineView[] }): ReactNode {
       >
         <Row gap="lg" wrap>
           {finding.fix.length > 0 && (
-            <Button
-              variant="secondary"
-              label={fixLabel(finding)}
-              onPress={() => addToCart(finding.fix).catch((error: unknown) => toast(messageOf(error)))}
-            />
+            <Button variant="secondary" label={fixLabel(finding)} onPress={() => addToCart(finding.fix)} />
           )}
           <Button
             variant="link"

@@ -9,6 +9,7 @@ import { persistOptions, queryClient } from '@/api/client/queries';
 import { restoreSession, useSession } from '@/api/client/session';
 import { useConnectionWatch, useShop } from '@/api/client/shop';
 import { useIsOnline } from '@/api/client/transport';
+import { CartNoticeWatch } from '../cart/CartNotices';
 import { fonts, Icon, Overlays, Row, Text, useColors } from '../ui';
 
 const FONT_FILES = {
@@ -58,6 +59,7 @@ export function AppFrame(): ReactNode {
           <>
             <StatusStrips />
             <Routes screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }} />
+            <CartNoticeWatch />
             <Overlays />
           </>
         )}

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { call } from '@/api/client/session';
-import { NoAnswerError } from '@/api/client/transport';
+import { isPassing } from '@/api/client/transport';
 import { ApiError } from '@/api/contract/errors';
 import { plateRoutes } from '@/api/contract/plates';
 import { RequireAccount } from '@/components/account/RequireAccount';
@@ -21,14 +21,12 @@ function PlateScan(): ReactNode {
   if (!uri) return <Viewfinder onPhoto={scan.mutate} />;
   if (data) return <ScanResult scan={data} photoUri={uri} onRetake={scan.reset} />;
 
-  const isPassing =
-    error instanceof NoAnswerError ||
-    (error instanceof ApiError && ['rate_limited', 'unavailable', 'internal'].includes(error.code));
+  const canRetry = isPassing(error) || (error instanceof ApiError && error.code === 'internal');
   const footer = error && (
     <>
-      {isPassing && <Button icon="retry" label="Повторить" onPress={() => scan.mutate(uri)} />}
+      {canRetry && <Button icon="retry" label="Повторить" onPress={() => scan.mutate(uri)} />}
       <Button
-        variant={isPassing ? 'secondary' : 'primary'}
+        variant={canRetry ? 'secondary' : 'primary'}
         icon="camera"
         label="Другое фото"
         onPress={scan.reset}

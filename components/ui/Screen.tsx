@@ -35,6 +35,13 @@ export function Screen({ title, actions, banner, footer, scroll = true, wide, ch
   const isCovered = !useIsFocused() && isTab && Platform.OS === 'web';
   const { bottom } = useSafeAreaInsets();
   const column = [styles.column, { maxWidth: wide ? size.page : size.column }];
+  const band = banner && (
+    <View style={{ backgroundColor: chrome }}>
+      <Stack padding="lg" style={[column, { paddingTop: space.xs }]}>
+        {banner}
+      </Stack>
+    </View>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -51,19 +58,16 @@ export function Screen({ title, actions, banner, footer, scroll = true, wide, ch
       </View>
       {scroll ? (
         <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
-          {banner && (
-            <View style={{ backgroundColor: chrome }}>
-              <Stack padding="lg" style={[column, { paddingTop: space.xs }]}>
-                {banner}
-              </Stack>
-            </View>
-          )}
+          {band}
           <Stack gap="xl" padding="lg" style={column}>
             {children}
           </Stack>
         </ScrollView>
       ) : (
-        <View style={[column, styles.fill]}>{children}</View>
+        <>
+          {band}
+          <View style={[column, styles.fill]}>{children}</View>
+        </>
       )}
       <View style={{ backgroundColor: footer ? surface : background, paddingBottom: isTab ? 0 : bottom }}>
         {footer && (

@@ -1,13 +1,13 @@
-import { eq, lt } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import { cartRoutes, type Cart as CartView } from '@/api/contract/cart';
 import { ApiError } from '@/api/contract/errors';
-import { addedQty, findLine, MAX_CART_LINES, type CartLine } from '@/utils/cart';
+import { changedQty, findLine, MAX_CART_LINES, type CartLine } from '@/utils/cart';
 import { chuckKey, type ChuckRef } from '@/utils/fit/chuck';
 import { sum } from '@/utils/money';
 import { DAY_MS } from '@/utils/moscow-time';
 import { products, type ProductRow } from '../catalog/tables';
 import type { Fitment } from '../fitment';
-import type { Db } from '../platform/database';
+import { onlyRow, type Db } from '../platform/database';
 import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
 import { lockUser } from '../platform/user-lock';
@@ -24,7 +24,8 @@ export interface Cart {
 interface Edit {
   productId: string;
   chuck?: ChuckRef | null;
-  qtyFrom(current: number): number;
+  /** Null for a conflict. */
+  qtyFrom(current: number): number | null;
 }
 
 const ADDITIONS_KEPT_MS = 90 * DAY_MS;
@@ -45,9 +46,10 @@ async function applyEdit(
   lines: StoredLine[],
   edit: Edit,
   now: Date,
-): Promise<StoredLine[]> {
+): Promise<StoredLine[] | null> {
   const line = findLine(lines, edit);
   const qty = edit.qtyFrom(line?.qty ?? 0);
+  if (qty === null) return null;
   if (qty === 0) {
     if (line) await tx.delete(cartLines).where(eq(cartLines.id, line.id));
     return lines.filter((other) => other !== line);
@@ -86,10 +88,15 @@ export async function registerCart(platform: Platform, { fitment }: { fitment: F
     return { lines, subtotalKopecks: sum(lines.map(({ row, qty }) => row.priceKopecks * qty)) };
   }
 
-  async function change(userId: string, edits: Edit[], additionId?: string): Promise<CartView> {
+  async function change(
+    userId: string,
+    edits: Edit[],
+    additionId?: string,
+  ): Promise<CartView & { conflicts: string[] }> {
     const register = await fitment.register();
     // Refuses an unknown model before anything is stored.
     for (const { chuck } of edits) register.resolve(chuck);
+    const addition = and(eq(cartAdditions.userId, userId), eq(cartAdditions.id, additionId ?? ''));
     const changed = await db.transaction(async (tx) => {
       await lockUser(tx, userId);
       let lines = await readLines(tx, userId);
@@ -97,12 +104,18 @@ export async function registerCart(platform: Platform, { fitment }: { fitment: F
         const values = { userId, id: additionId, appliedAt: clock.now() };
         const isRepeat =
           (await tx.insert(cartAdditions).values(values).onConflictDoNothing().returning()).length === 0;
-        if (isRepeat) return lines;
+        if (isRepeat) return { lines, ...onlyRow(await tx.select().from(cartAdditions).where(addition)) };
       }
-      for (const edit of edits) lines = await applyEdit(tx, userId, lines, edit, clock.now());
-      return lines;
+      const conflicts: string[] = [];
+      for (const edit of edits) {
+        const applied = await applyEdit(tx, userId, lines, edit, clock.now());
+        if (applied) lines = applied;
+        else conflicts.push(edit.productId);
+      }
+      if (conflicts.length > 0) await tx.update(cartAdditions).set({ conflicts }).where(addition);
+      return { lines, conflicts };
     });
-    return present(changed);
+    return { ...(await present(changed.lines)), conflicts: changed.conflicts };
   }
 
   http.handle(cartRoutes.getCart, async ({ user }) => present(await readLines(db, user.id)));
@@ -112,7 +125,7 @@ export async function registerCart(platform: Platform, { fitment }: { fitment: F
   http.handle(cartRoutes.addLines, ({ user, body }) => {
     const edits = body.lines.map((line) => ({
       ...line,
-      qtyFrom: (current: number) => addedQty(current, line.qty),
+      qtyFrom: (current: number) => changedQty(current, line),
     }));
     return change(user.id, edits, body.id);
   });

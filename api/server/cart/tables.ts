@@ -22,6 +22,11 @@ export const cartLines = pgTable(
 /** Remembered so that an addition whose reply was lost is not summed twice. */
 export const cartAdditions = pgTable(
   'cart_additions',
-  { userId: userReference(), id: uuid().notNull(), appliedAt: moment().notNull() },
+  {
+    userId: userReference(),
+    id: uuid().notNull(),
+    conflicts: uuid().array().notNull().default([]),
+    appliedAt: moment().notNull(),
+  },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );

@@ -2,6 +2,7 @@ import type { ChuckRef } from '@/utils/fit/chuck';
 import { openCatalog } from '../catalog';
 import type { Db } from '../platform/database';
 import type { Platform } from '../platform/platform';
+import { serveCodes } from './codes';
 import { serveMountingSheets } from './mounting-sheets';
 import { openRegister, type Register } from './register';
 import { serveChucks, serveProducts } from './routes';
@@ -40,6 +41,7 @@ export async function registerFitment(platform: Platform): Promise<Fitment> {
   };
   serveProducts(platform, fitment);
   serveChucks(platform, fitment);
+  serveCodes(platform, fitment);
   serveSetCheck(platform, fitment);
   serveMountingSheets(platform, fitment);
   return fitment;

@@ -24,6 +24,7 @@ CREATE TABLE "sign_in_codes" (
 CREATE TABLE "cart_additions" (
 	"user_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
+	"conflicts" uuid[] DEFAULT '{}' NOT NULL,
 	"applied_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "cart_additions_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
@@ -371,8 +372,15 @@ CREATE TABLE "points_entries" (
 --> statement-breakpoint
 CREATE TABLE "saved_chucks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"position" integer GENERATED ALWAYS AS IDENTITY (sequence name "saved_chucks_position_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"user_id" uuid NOT NULL,
 	"chuck" jsonb NOT NULL,
+	"brand" text DEFAULT '' NOT NULL,
+	"model" text DEFAULT '' NOT NULL,
+	"diameter_mm" double precision,
+	"photo_id" uuid,
+	"notes" text DEFAULT '' NOT NULL,
+	"is_primary" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -399,6 +407,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "paid_goods" ADD CONSTRAINT "paid_goods_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "points_entries" ADD CONSTRAINT "points_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "saved_chucks" ADD CONSTRAINT "saved_chucks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_chucks" ADD CONSTRAINT "saved_chucks_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cart_lines_user_id_index" ON "cart_lines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "product_changes_changed_in_index" ON "product_changes" USING btree ("changed_in");--> statement-breakpoint
@@ -426,4 +435,6 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "paid_goods_user_id_index" ON "paid_goods" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "points_entries_user_id_id_index" ON "points_entries" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "points_entries_order_id_index" ON "points_entries" USING btree ("order_id");--> statement-breakpoint
-CREATE INDEX "saved_chucks_user_id_index" ON "saved_chucks" USING btree ("user_id");
+CREATE INDEX "saved_chucks_user_id_index" ON "saved_chucks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "saved_chucks_photo_id_index" ON "saved_chucks" USING btree ("photo_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "saved_chucks_one_primary" ON "saved_chucks" USING btree ("user_id") WHERE "saved_chucks"."is_primary";
