@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { useSession } from './session';
+import { onSignOut } from './session';
 
 /** A photo that the server already holds. */
 export interface AttachedPhoto {
@@ -26,6 +26,4 @@ export function editDraft(key: string, change: Partial<Draft>): void {
   useDrafts.setState((drafts) => ({ [key]: { ...EMPTY_DRAFT, ...drafts[key], ...change } }));
 }
 
-useSession.subscribe(({ account }, { account: before }) => {
-  if (before && before.id !== account?.id) useDrafts.setState({}, true);
-});
+onSignOut(() => useDrafts.setState({}, true));

@@ -1,1 +1,1 @@
-export { ContactScreen as default } from '@/components/account/ContactScreen';
+export { default } from '@/components/chat/ChatScreen';

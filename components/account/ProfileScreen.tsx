@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { eraseAccount, signOut, useSession } from '@/api/client/session';
 import { useShop } from '@/api/client/shop';
+import { NotificationSettings } from '../notifications/NotificationSettings';
 import { Button, confirm, ErrorNotice, List, ListRow, Screen, Stack, Text } from '../ui';
 import { LegalLinks } from './LegalScreen';
 import { RequireAccount } from './RequireAccount';
@@ -12,7 +13,7 @@ import { RequireAccount } from './RequireAccount';
 const ERASURE = {
   title: 'Удалить аккаунт?',
   message:
-    'Реквизиты, корзина, снимки и баллы будут стёрты навсегда. Заказы останутся у продавца как бухгалтерские записи, без связи с вами.',
+    'Реквизиты, корзина, переписка, снимки и баллы будут стёрты навсегда. Заказы останутся у продавца как бухгалтерские записи, без связи с вами.',
   confirmLabel: 'Удалить навсегда',
   danger: true,
 };
@@ -36,6 +37,7 @@ export function ProfileScreen(): ReactNode {
           <ListRow icon="company" title="Реквизиты" onPress={() => router.push('/companies')} />
           {isDemo && <ListRow icon="mail" title="Почта демо" onPress={() => router.push('/mailbox')} />}
         </List>
+        <NotificationSettings />
         <LegalLinks />
         <Stack>
           <ErrorNotice error={leave.error ?? erase.error} />

@@ -5,6 +5,7 @@ import { useSession } from '@/api/client/session';
 import { messageOf } from '@/api/client/transport';
 import type { Product } from '@/api/contract/products';
 import { IconButton, toast } from '../ui';
+import { offerAlerts } from './offer-alerts';
 
 export function Heart({
   product: { id, sku },
@@ -16,7 +17,9 @@ export function Heart({
   const isKept = useFavourites().data?.items.some(({ product }) => product.id === id) ?? false;
   function toggle(): void {
     if (useSession.getState().account)
-      setFavourite(id, !isKept).catch((error: unknown) => toast(messageOf(error)));
+      setFavourite(id, !isKept)
+        .then(() => (isKept ? undefined : offerAlerts()))
+        .catch((error: unknown) => toast(messageOf(error)));
     else toast('Избранное хранится в аккаунте', { label: 'Войти', onPress: () => router.push('/sign-in') });
   }
   const plainColor = onChrome ? 'onChrome' : 'muted';

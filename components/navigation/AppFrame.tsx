@@ -10,6 +10,8 @@ import { restoreSession, useSession } from '@/api/client/session';
 import { useConnectionWatch, useShop } from '@/api/client/shop';
 import { useIsOnline } from '@/api/client/transport';
 import { CartNoticeWatch } from '../cart/CartNotices';
+import { InboxOnly } from '../chat/InboxOnly';
+import { NotificationWatch } from '../notifications/NotificationWatch';
 import { fonts, Icon, Overlays, Row, Text, useColors } from '../ui';
 
 const FONT_FILES = {
@@ -61,6 +63,8 @@ export function AppFrame(): ReactNode {
             <Routes screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }} />
             <CartNoticeWatch />
             <Overlays />
+            <NotificationWatch />
+            <InboxOnly />
           </>
         )}
       </View>

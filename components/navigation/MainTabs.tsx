@@ -2,6 +2,7 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCart } from '@/api/client/cart';
+import { useIsInboxOnly } from '../chat/InboxOnly';
 import { Icon, size, space, Text, Touchable, useColors, useIsWide, type IconName } from '../ui';
 
 type BarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
@@ -10,7 +11,7 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Главная', icon: 'home' },
   { name: 'catalog', title: 'Каталог', icon: 'catalog' },
   { name: 'cart', title: 'Корзина', icon: 'cart' },
-  { name: 'chat', title: 'Менеджер', icon: 'chat' },
+  { name: 'chat', title: 'Чат', icon: 'chat' },
   { name: 'profile', title: 'Профиль', icon: 'profile' },
 ];
 
@@ -18,6 +19,7 @@ function TabBar({ state, navigateToTab, insets }: BarProps): ReactNode {
   const { chrome, accent } = useColors();
   const isWide = useIsWide();
   const lineCount = useCart().data?.lines.length ?? 0;
+  if (useIsInboxOnly()) return <View style={{ height: insets.bottom }} />;
   return (
     <View
       role="tablist"

@@ -6,6 +6,7 @@ import check from 'lucide-react-native/icons/check';
 import plus from 'lucide-react-native/icons/plus';
 import minus from 'lucide-react-native/icons/minus';
 import search from 'lucide-react-native/icons/search';
+import send from 'lucide-react-native/icons/send-horizontal';
 import home from 'lucide-react-native/icons/house';
 import catalog from 'lucide-react-native/icons/layout-grid';
 import cart from 'lucide-react-native/icons/shopping-cart';
@@ -51,6 +52,7 @@ const ICONS = {
   plus,
   minus,
   search,
+  send,
   home,
   catalog,
   cart,

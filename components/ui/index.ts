@@ -6,4 +6,4 @@ export { confirm, Overlays, Sheet, toast } from './overlays';
 export { goBack, Screen } from './Screen';
 export { Badge, EmptyState, ErrorNotice, Loading, Notice, QueryState, type Tone } from './states';
 export { Text } from './Text';
-export { fonts, size, space, useColors, useIsWide } from './theme';
+export { fonts, size, space, typography, useColors, useIsWide } from './theme';

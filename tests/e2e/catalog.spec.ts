@@ -87,6 +87,7 @@ test('a heart keeps a product among the favourites until it is taken off', async
 }) => {
   await page.goto('/catalog?q=SB-200-01');
   await button(page, 'В избранное: SB-200-01').click();
+  await button(page, 'Не нужно').click();
   await expect(button(page, 'Убрать из избранного: SB-200-01')).toBeVisible();
 
   await page.getByRole('tab', { name: 'Профиль' }).click();

@@ -75,7 +75,7 @@ export function understand(message: string, memory: Memory, register: Register):
   const others = words.filter(
     (word) => !goodsWordOf(word) && ![FILLER, GREETING, THANKS, NEGATION].some((known) => known.test(word)),
   );
-  const brands = register.names.brandsIn(others.join(' '));
+  const brands = register.names.brandsIn(words.join(' '));
   const tradeSizeOf = (mm: number): number | undefined =>
     (
       register.models.find(({ diameterMm }) => diameterMm === mm) ??
