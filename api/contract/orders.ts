@@ -10,6 +10,24 @@ import { route } from './route';
 export const orderStatus = z.enum(ORDER_STATUSES);
 const payment = z.enum(['invoice', 'deferred']);
 
+export const closingKind = z.enum(['upd', 'vat_invoice', 'delivery_note']);
+export type ClosingKind = z.infer<typeof closingKind>;
+
+export const CLOSING_TITLES: Record<ClosingKind, string> = {
+  upd: 'УПД',
+  vat_invoice: 'Счёт-фактура',
+  delivery_note: 'Накладная',
+};
+
+export const orderDocument = z.object({
+  id,
+  kind: z.enum(['invoice', ...closingKind.options]),
+  title: z.string(),
+  /** A signed link, good for an hour. */
+  pdfUrl: z.string(),
+  sentAt: timestamp.nullable(),
+});
+
 export const orderLine = z.object({
   productId: id,
   sku: z.string(),
@@ -49,15 +67,9 @@ export const order = z.object({
   /** What a manager must settle before the invoice is issued. */
   invoiceWaitsFor: z.array(z.enum(['fit', 'delivery_price'])),
   timeline: z.array(z.object({ text: z.string(), at: timestamp })),
-  /** `pdfUrl` is a signed link, good for an hour. */
-  documents: z.array(
-    z.object({
-      id,
-      kind: z.enum(['invoice', 'upd', 'vat_invoice', 'delivery_note']),
-      title: z.string(),
-      pdfUrl: z.string(),
-    }),
-  ),
+  documents: z.array(orderDocument),
+  /** The buyer has asked to cancel, and a manager has yet to answer. */
+  isCancelRequested: z.boolean(),
 });
 export type Order = z.infer<typeof order>;
 
@@ -105,6 +117,13 @@ export const orderRoutes = {
     method: 'GET',
     path: '/orders/:id',
     summary: 'An order',
+    params: idParams,
+    response: order,
+  }),
+  requestCancellation: route({
+    method: 'PUT',
+    path: '/orders/:id/cancellation-request',
+    summary: 'Ask a manager to cancel an order that has not been shipped',
     params: idParams,
     response: order,
   }),

@@ -28,3 +28,10 @@ export const NEXT_STATUSES: Record<OrderStatus, readonly OrderStatus[]> = {
 };
 
 export const OPEN_STATUSES = ORDER_STATUSES.filter((status) => NEXT_STATUSES[status].length > 0);
+
+/** Until it is shipped, an order can be cancelled or changed. */
+export function isUnshipped(status: OrderStatus): boolean {
+  return NEXT_STATUSES[status].includes('cancelled');
+}
+
+export const UNDONE_STATUSES: OrderStatus[] = ['cancelled', 'returned'];

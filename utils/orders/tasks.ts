@@ -1,5 +1,6 @@
 /** What an order waits for from a manager. */
 export const TASK_TITLES = {
+  cancel_request: 'Покупатель просит отменить',
   fit: 'Сверить размеры',
   delivery_price: 'Рассчитать доставку',
   confirm: 'Подтвердить',
@@ -11,6 +12,7 @@ export const TASK_TITLES = {
   returned: 'Груз вернулся',
   problem: 'Проблема с доставкой',
   refund: 'Вернуть оплату',
+  mail: 'Письмо не доставлено',
 } as const;
 
 export type OrderTask = keyof typeof TASK_TITLES;

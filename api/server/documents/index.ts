@@ -1,99 +1,99 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
-import { orderRoutes, type Order } from '@/api/contract/orders';
+import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import type { OfficeDocument } from '@/api/contract/office-orders';
+import { orderRoutes, type ClosingKind } from '@/api/contract/orders';
 import { routeUrl } from '@/api/contract/route';
-import { formatMoney } from '@/utils/money';
-import { formatDay, HOUR_MS } from '@/utils/moscow-time';
-import { onlyRow, type Db } from '../platform/database';
+import { HOUR_MS } from '@/utils/moscow-time';
+import type { Db } from '../platform/database';
 import { found } from '../platform/errors';
-import type { Job } from '../platform/jobs';
 import type { Platform } from '../platform/platform';
 import { invoiceTitle, type Invoice } from './invoice';
-import { createPdfRenderer } from './renderer';
+import { mailJob, mailStateOf, workLetters } from './letters';
+import { createPdfs, NO_DOCUMENT, type Pdfs } from './pdfs';
 import { documents, type DocumentRow } from './tables';
 
 export type { Invoice };
 
-export interface Documents {
-  /** Records the order's invoice and queues its letter. The PDF is made later, off the request's path. */
-  issueInvoice(tx: Db, orderId: string, invoice: Invoice, mailTo: string | null): Promise<void>;
-  /** The orders' current documents, with signed links, for a caller who may see those orders. */
-  listFor(db: Db, orderIds: string[]): Promise<(Order['documents'][number] & { orderId: string })[]>;
+interface Upload {
+  orderId: string;
+  kind: ClosingKind;
+  title: string;
+  fileKey: string;
 }
 
-const mailJob: Job<{ id: string }> = { name: 'mail-invoice' };
-const NOT_FOUND = 'Документ не найден или ссылка устарела. Откройте его из заказа';
+/** Whoever passes a transaction holds the order's lock. */
+export interface Documents extends Pick<Pdfs, 'storeUpload'> {
+  /** Records the order's invoice and queues its letter. The PDF is made later, off the request's path. */
+  issueInvoice(tx: Db, of: { orderId: string; version: number }, invoice: Invoice, mailTo: string | null): Promise<void>;
+  withdrawInvoice(tx: Db, orderId: string): Promise<void>;
+  /** Records a stored upload in place of the order's last of its kind, and queues its letter. */
+  attach(tx: Db, upload: Upload, mailTo: string | null): Promise<void>;
+  /** Gives the document's title. */
+  mailAgain(tx: Db, document: { id: string; orderId: string }, mailTo: string): Promise<string>;
+  ordersWithFailedMail(): Promise<string[]>;
+  /** The orders' current documents, with signed links, for a caller who may see those orders. */
+  listFor(db: Db, orderIds: string[]): Promise<(OfficeDocument & { orderId: string })[]>;
+}
+
+const isCurrent = isNull(documents.replacedAt);
+const FAILURES_LISTED = 1000;
 
 export async function registerDocuments(platform: Platform): Promise<Documents> {
-  const { db, http, jobs, files, mail, signer, clock } = platform;
-  const render = createPdfRenderer(platform);
-
-  async function storeOnce({ id, invoice }: DocumentRow): Promise<string | null> {
-    const key = `documents/${id}-${crypto.randomUUID()}.pdf`;
-    await files.put(key, await render(found(invoice, NOT_FOUND)));
-    const firstKey = sql`coalesce(${documents.fileKey}, ${key})`;
-    const { fileKey } = onlyRow(
-      await db.update(documents).set({ fileKey: firstKey }).where(eq(documents.id, id)).returning(),
-    );
-    if (fileKey !== key) await files.remove(key);
-    return fileKey;
-  }
-
-  async function readPdf(id: string): Promise<DocumentRow & { pdf: Buffer; filename: string }> {
-    const row = found((await db.select().from(documents).where(eq(documents.id, id)))[0], NOT_FOUND);
-    const key = found(row.fileKey ?? (await storeOnce(row)), NOT_FOUND);
-    return {
-      ...row,
-      pdf: found(await files.get(key), NOT_FOUND),
-      filename: `${row.title.replace(/\.$/, '')}.pdf`,
-    };
-  }
+  const { db, http, jobs, signer, clock } = platform;
+  const pdfs = createPdfs(platform);
+  workLetters(platform, pdfs);
 
   http.handle(orderRoutes.getDocument, async ({ params: { id }, query }) => {
-    const { pdf, filename } = await readPdf(
-      found(signer.verify('document', query.token) === id ? id : null, NOT_FOUND),
-    );
+    const { pdf, filename } = await pdfs.read(found(signer.verify('document', query.token) === id ? id : null, NO_DOCUMENT));
     return { bytes: pdf, contentType: 'application/pdf', filename };
   });
 
-  jobs.work(mailJob, async ({ id }) => {
-    const { invoice, mailTo, title, pdf, filename } = await readPdf(id);
-    if (!invoice || !mailTo) return;
-    await mail.send({
-      to: mailTo,
-      subject: title,
-      text: `Здравствуйте!\n\nВо вложении счёт на ${formatMoney(invoice.totalKopecks)}. Оплатите его не позднее ${formatDay(invoice.payBy)}\n\n${invoice.seller.name}, ${invoice.seller.phone}`,
-      attachments: [{ filename, content: pdf, contentType: 'application/pdf' }],
-    });
-    await db.update(documents).set({ mailTo: null, sentAt: clock.now() }).where(eq(documents.id, id));
-  });
+  async function record(tx: Db, document: Omit<typeof documents.$inferInsert, 'issuedAt'>): Promise<void> {
+    const id = crypto.randomUUID();
+    await tx.insert(documents).values({ ...document, id, issuedAt: clock.now() });
+    await jobs.send(tx, mailJob, { id });
+  }
+
+  /** A letter that has yet to leave with the old version never does. Gives that version, or 0. */
+  async function withdraw(tx: Db, orderId: string, kind: DocumentRow['kind']): Promise<number> {
+    const [replaced] = await tx
+      .update(documents)
+      .set({ replacedAt: clock.now(), mailTo: null, mailFailedAt: null })
+      .where(and(eq(documents.orderId, orderId), eq(documents.kind, kind), isCurrent))
+      .returning({ version: documents.version });
+    return replaced?.version ?? 0;
+  }
 
   return {
-    async issueInvoice(tx, orderId, invoice, mailTo) {
-      const id = crypto.randomUUID();
-      await tx.insert(documents).values({
-        id,
-        orderId,
-        kind: 'invoice',
-        title: invoiceTitle(invoice),
-        invoice,
-        mailTo,
-        issuedAt: clock.now(),
-      });
+    storeUpload: pdfs.storeUpload,
+    issueInvoice: (tx, of, invoice, mailTo) => record(tx, { ...of, kind: 'invoice', title: invoiceTitle(invoice), invoice, mailTo }),
+    withdrawInvoice: async (tx, orderId) => void (await withdraw(tx, orderId, 'invoice')),
+    attach: async (tx, upload, mailTo) =>
+      record(tx, { ...upload, mailTo, version: 1 + (await withdraw(tx, upload.orderId, upload.kind)) }),
+    async mailAgain(tx, { id, orderId }, mailTo) {
+      const [document] = await tx
+        .update(documents)
+        .set({ mailTo, mailFailedAt: null })
+        .where(and(eq(documents.id, id), eq(documents.orderId, orderId), isCurrent))
+        .returning({ title: documents.title });
       await jobs.send(tx, mailJob, { id });
+      return found(document, 'Документ не найден').title;
+    },
+    async ordersWithFailedMail() {
+      const failed = await db.select({ orderId: documents.orderId }).from(documents).where(isNotNull(documents.mailFailedAt)).limit(FAILURES_LISTED);
+      return failed.map(({ orderId }) => orderId);
     },
     async listFor(reader, orderIds) {
-      const { id, orderId, kind, title } = documents;
+      const { id, orderId, kind, title, mailTo, mailFailedAt, sentAt } = documents;
       const rows = await reader
-        .select({ id, orderId, kind, title })
+        .select({ id, orderId, kind, title, mailTo, mailFailedAt, sentAt })
         .from(documents)
-        .where(and(inArray(orderId, orderIds), isNull(documents.replacedAt)))
+        .where(and(inArray(orderId, orderIds), isCurrent))
         .orderBy(documents.issuedAt);
       return rows.map((row) => ({
         ...row,
-        pdfUrl: routeUrl(orderRoutes.getDocument, {
-          params: row,
-          query: { token: signer.sign('document', row.id, HOUR_MS) },
-        }),
+        mail: mailStateOf(row),
+        sentAt: row.sentAt?.toISOString() ?? null,
+        pdfUrl: routeUrl(orderRoutes.getDocument, { params: row, query: { token: signer.sign('document', row.id, HOUR_MS) } }),
       }));
     },
   };

@@ -1,4 +1,5 @@
-import { integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { moment } from '../platform/tables';
 import type { Invoice } from './invoice';
 
@@ -18,10 +19,14 @@ export const documents = pgTable(
     /** The address that it has yet to reach. */
     mailTo: text(),
     sentAt: moment(),
+    /** Set while the latest try to mail it has failed. */
+    mailFailedAt: moment(),
     issuedAt: moment().notNull(),
     replacedAt: moment(),
   },
-  (table) => [unique().on(table.orderId, table.kind, table.version)],
+  (table) => [
+ unique().on(table.orderId, table.kind, table.version),
+ index('documents_unmailed').on(table.orderId).where(sql`mail_failed_at is not null`),],
 );
 
 export type DocumentRow = typeof documents.$inferSelect;

@@ -1,4 +1,4 @@
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, sql } from 'drizzle-orm';
 import { ApiError } from '@/api/contract/errors';
 import type { Day } from '@/utils/moscow-time';
 import { OPEN_STATUSES } from '@/utils/orders/status';
@@ -6,6 +6,9 @@ import type { Db } from '../platform/database';
 import { deferrals, orders } from './tables';
 
 export const isUnderpaid = lt(orders.paidKopecks, orders.totalKopecks);
+
+/** Spelled as its partial index is. */
+export const isOwed = sql`${isUnderpaid} and ${orders.status} not in ('cancelled', 'returned')`;
 
 /** The days of deferral that the buyer has today: none while a debt is overdue. */
 export async function deferralDaysOf(db: Db, userId: string, today: Day): Promise<number | null> {

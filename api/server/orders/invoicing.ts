@@ -1,8 +1,10 @@
+import { eq } from 'drizzle-orm';
 import type { Order } from '@/api/contract/orders';
 import type { Seller, TradeTerms } from '@/api/contract/settings';
 import { addWorkingDays, type Calendar } from '@/utils/calendar';
 import { addDays, moscowDay } from '@/utils/moscow-time';
 import { totalsOf, type Totals } from '@/utils/orders/totals';
+import { buyerProfiles } from '../companies/tables';
 import type { Db } from '../platform/database';
 import type { Parts } from './parts';
 import type { OrderRow } from './tables';
@@ -50,6 +52,12 @@ export function noted(order: OrderRow, text: string, at: Date): OrderRow {
   return { ...order, timeline: [...order.timeline, { text, at: at.toISOString() }] };
 }
 
+/** The profile's address as it is today, or as it was at checkout when the profile is gone. */
+export async function documentAddressOf(db: Db, { profileId, docEmail }: OrderRow): Promise<string | null> {
+  const [profile] = profileId ? await db.select().from(buyerProfiles).where(eq(buyerProfiles.id, profileId)) : [];
+  return profile?.docEmail ?? docEmail;
+}
+
 /** Issues the invoice once nothing holds it back, and gives the order as it must then be stored. */
 export async function invoiceIfReady(tx: Db, parts: Parts, order: OrderRow, terms: Terms): Promise<OrderRow> {
   if (order.payBy !== null || invoiceWaitsFor(order).length > 0) return order;
@@ -72,10 +80,10 @@ export async function invoiceIfReady(tx: Db, parts: Parts, order: OrderRow, term
   };
   await parts.documents.issueInvoice(
     tx,
-    order.id,
+    { orderId: order.id, version: order.invoiceVersion },
     {
       ...{ date, payBy, vatKopecks, totalKopecks },
-      number: String(order.number),
+      number: order.invoiceVersion > 1 ? `${order.number}-${order.invoiceVersion}` : String(order.number),
       seller: terms.seller,
       buyer: order.buyer,
       lines: price > 0 ? [...lines, service] : lines,
@@ -85,5 +93,5 @@ export async function invoiceIfReady(tx: Db, parts: Parts, order: OrderRow, term
     },
     order.docEmail,
   );
-  return noted({ ...order, payBy }, 'Счёт выставлен', now);
+  return noted({ ...order, payBy }, order.invoiceVersion > 1 ? 'Выставлен новый счёт' : 'Счёт выставлен', now);
 }

@@ -1,22 +1,28 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
-import { DONE } from '@/api/contract/common';
+import { eq } from 'drizzle-orm';
 import { ApiError } from '@/api/contract/errors';
 import { officeOrderRoutes, type OfficeOrder } from '@/api/contract/office-orders';
+import { CLOSING_TITLES } from '@/api/contract/orders';
 import { formatMoney } from '@/utils/money';
 import { recordChange } from '../platform/changes';
 import { onlyRow, type Db } from '../platform/database';
-import { found } from '../platform/errors';
 import type { User } from '../platform/http';
-import { users } from '../platform/tables';
+import { amendOrder } from './amendment';
 import { lockOrder, moveOrder, recordPayment, saveOrder } from './changes';
 import { settleUndelivered } from './delivery/undelivered';
-import { invoiceIfReady, noted, readTerms, sumsOf } from './invoicing';
+import { documentAddressOf, invoiceIfReady, noted, readTerms, sumsOf } from './invoicing';
 import type { Parts } from './parts';
 import { presentOrders, readOrder, readPage } from './present';
-import { deferrals, orders, type OrderRow } from './tables';
+import { reviewOrder } from './review';
+import { matchesSearch } from './search';
+import { orders, type OrderRow } from './tables';
+
+function requireClosable({ status }: OfficeOrder): void {
+  if (status !== 'created' && status !== 'cancelled') return;
+  throw new ApiError('conflict', 'Закрывающие документы добавляют к подтверждённому заказу');
+}
 
 export function serveOffice(parts: Parts): void {
-  const { http, db, clock } = parts;
+  const { http, db, clock, documents } = parts;
 
   /** Whatever the change adds to the timeline is also recorded under the manager's name. */
   async function change(
@@ -28,20 +34,14 @@ export function serveOffice(parts: Parts): void {
       const before = await lockOrder(tx, id);
       const after = await saveOrder(tx, parts, await apply(tx, before));
       for (const { text } of after.timeline.slice(before.timeline.length))
-        await recordChange(tx, manager, `order:${id}`, text);
+        await recordChange(tx, manager, `order:${id}`, `Заказ № ${after.number}. ${text}`);
       return after;
     });
     return onlyRow(await presentOrders(parts, [saved]));
   }
 
-  http.handle(officeOrderRoutes.listOrders, ({ query: { status, waiting, number, ...page } }) => {
-    const where = and(
-      status && eq(orders.status, status),
-      waiting ? isNotNull(orders.task) : undefined,
-      number ? eq(orders.number, number) : undefined,
-    );
-    return readPage(parts, where, page);
-  });
+  http.handle(officeOrderRoutes.listOrders, async ({ query }) => readPage(parts, await matchesSearch(parts, query), query));
+  http.handle(officeOrderRoutes.reviewOrder, ({ params }) => reviewOrder(parts, params.id));
   http.handle(officeOrderRoutes.getOrder, ({ params }) => readOrder(parts, eq(orders.id, params.id)));
   http.handle(officeOrderRoutes.moveOrder, ({ params, body, user }) =>
     change(params.id, user, (tx, order) => moveOrder(tx, parts, order, body.status)),
@@ -57,7 +57,7 @@ export function serveOffice(parts: Parts): void {
     officeOrderRoutes.settleOrder,
     async ({ params, body: { fitChecked, deliveryKopecks }, user }) => {
       const terms = await readTerms(parts);
-      return change(params.id, user, (tx, before) => {
+      return change(params.id, user, async (tx, before) => {
         if (before.status !== 'created' || before.payBy !== null)
           throw new ApiError('conflict', 'Этот заказ уже не ждёт проверки');
         let order = before;
@@ -70,21 +70,41 @@ export function serveOffice(parts: Parts): void {
             clock.now(),
           );
         }
-        return invoiceIfReady(tx, parts, { ...order, totalKopecks: sumsOf(order).totalKopecks }, terms);
+        const docEmail = await documentAddressOf(tx, order);
+        return invoiceIfReady(tx, parts, { ...order, docEmail, totalKopecks: sumsOf(order).totalKopecks }, terms);
       });
     },
   );
 
-  http.handle(officeOrderRoutes.grantDeferral, ({ body: { email, days }, user }) =>
-    db.transaction(async (tx) => {
-      const { id: userId } = found(
-        (await tx.select().from(users).where(eq(users.email, email)))[0],
-        'Покупателя с таким адресом нет',
-      );
-      await tx.delete(deferrals).where(eq(deferrals.userId, userId));
-      if (days > 0) await tx.insert(deferrals).values({ userId, days });
-      await recordChange(tx, user, `customer:${userId}`, `Отсрочка платежа, дней: ${days}`);
-      return DONE;
+  http.handle(officeOrderRoutes.amendOrder, async ({ params, body, user }) => {
+    const known = { terms: await readTerms(parts), shelf: await parts.fitment.shelf() };
+    return change(params.id, user, (tx, order) => amendOrder(tx, parts, order, body, known));
+  });
+
+  http.handle(officeOrderRoutes.declineCancellation, ({ params, user }) =>
+    change(params.id, user, async (_tx, order) => {
+      if (!order.isCancelRequested) throw new ApiError('conflict', 'Покупатель не просит отменить этот заказ');
+      return noted({ ...order, isCancelRequested: false }, 'Менеджер оставил заказ в силе', clock.now());
+    }),
+  );
+
+  http.handle(officeOrderRoutes.attachDocument, async ({ params: { id, kind }, file, user }) => {
+    requireClosable(await readOrder(parts, eq(orders.id, id)));
+    const fileKey = await documents.storeUpload(file.bytes);
+    return change(id, user, async (tx, order) => {
+      const title = `${CLOSING_TITLES[kind]} к заказу № ${order.number}`;
+      await documents.attach(tx, { orderId: id, kind, title, fileKey }, await documentAddressOf(tx, order));
+      return noted(order, `Добавлен документ: ${CLOSING_TITLES[kind]}`, clock.now());
+    });
+  });
+
+  http.handle(officeOrderRoutes.resendDocument, ({ params: { id }, body: { documentId }, user }) =>
+    change(id, user, async (tx, order) => {
+      const address = await documentAddressOf(tx, order);
+      if (!address) throw new ApiError('conflict', 'Покупатель удалил аккаунт, и его адрес стёрт');
+      const title = await documents.mailAgain(tx, { orderId: id, id: documentId }, address);
+      await recordChange(tx, user, `order:${id}`, `Отправлен ещё раз: ${title}`);
+      return order;
     }),
   );
 }

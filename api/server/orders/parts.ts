@@ -4,6 +4,7 @@ import type { Delivery } from '../delivery';
 import type { Documents } from '../documents';
 import type { Fitment } from '../fitment';
 import type { Notifications } from '../notifications';
+import type { Plates } from '../plates';
 import type { Platform } from '../platform/platform';
 import type { Points } from '../points';
 
@@ -14,6 +15,7 @@ export interface Below {
   documents: Documents;
   fitment: Fitment;
   notifications: Notifications;
+  plates: Plates;
   points: Points;
 }
 

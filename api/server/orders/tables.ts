@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -35,6 +35,8 @@ export const orders = pgTable(
     /** Null once the buyer's account is erased. */
     userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     idempotencyKey: text().notNull(),
+    /** No foreign key: the buyer may delete the profile, of which `buyer` and `docEmail` are a copy. */
+    profileId: uuid(),
     status: text().$type<OrderStatus>().notNull(),
     buyer: jsonb().$type<Invoice['buyer']>().notNull(),
     docEmail: text(),
@@ -53,7 +55,10 @@ export const orders = pgTable(
     deferralDays: integer(),
     /** Null until the invoice is issued. */
     payBy: date(),
+    /** Of the current invoice, or of the next while there is none. */
+    invoiceVersion: integer().notNull().default(1),
     isFitOpen: boolean().notNull(),
+    isCancelRequested: boolean().notNull().default(false),
     /** Whether the lines are counted in the products' reserved stock. */
     isReserved: boolean().notNull(),
     shipmentPrompt: text().$type<ShipmentPrompt>(),
@@ -66,6 +71,9 @@ export const orders = pgTable(
     unique().on(table.userId, table.idempotencyKey),
     index().on(table.userId, table.number),
     index().on(table.status, table.number),
+    index('orders_underpaid').on(table.number).where(sql`paid_kopecks < total_kopecks and status not in ('cancelled', 'returned')`),
+    index('orders_by_inn').on(sql`(buyer ->> 'inn')`),
+    index('orders_by_name').using('gin', sql`(buyer ->> 'name') gin_trgm_ops`),
     index('orders_with_task').on(table.number).where(isNotNull(table.task)),
   ],
 );

@@ -1,8 +1,10 @@
+import type { Day } from '@/utils/moscow-time';
+import { isUnshipped, UNDONE_STATUSES } from '@/utils/orders/status';
 import type { OrderTask } from '@/utils/orders/tasks';
-import { invoiceWaitsFor, mayLeave } from './invoicing';
+import { invoiceWaitsFor, isPaid, mayLeave } from './invoicing';
 import type { OrderRow } from './tables';
 
-export function taskOf(order: OrderRow): OrderTask | null {
+function nextStep(order: OrderRow): OrderTask | null {
   const { status, shipmentPrompt, isReserved, paidKopecks } = order;
   const isOverdue = !isReserved && !mayLeave(order);
   switch (status) {
@@ -14,9 +16,17 @@ export function taskOf(order: OrderRow): OrderTask | null {
     case 'shipped':
       return shipmentPrompt === 'handed_over' ? null : shipmentPrompt;
     case 'delivered':
-      return null;
+      return paidKopecks > order.totalKopecks ? 'refund' : null;
     case 'cancelled':
     case 'returned':
       return paidKopecks > 0 ? 'refund' : null;
   }
+}
+
+export function taskOf(order: OrderRow, today: Day): OrderTask | null {
+  const { status, deferralDays, payBy } = order;
+  if (order.isCancelRequested && isUnshipped(status)) return 'cancel_request';
+  const isDebtOverdue =
+    deferralDays !== null && payBy !== null && payBy < today && !isPaid(order) && !UNDONE_STATUSES.includes(status);
+  return nextStep(order) ?? (isDebtOverdue ? 'overdue' : null);
 }

@@ -4,7 +4,7 @@ import { OPEN_STATUSES } from '@/utils/orders/status';
 import type { Db } from '../platform/database';
 import { accountErased } from '../platform/topics';
 import { lockOrder, releaseStock, saveOrder } from './changes';
-import { isUnderpaid } from './credit';
+import { isOwed, isUnderpaid } from './credit';
 import { isPaid, noted } from './invoicing';
 import type { Parts } from './parts';
 import { orders, type OrderRow } from './tables';
@@ -32,6 +32,11 @@ export function scheduleUpkeep(parts: Parts): void {
           : noted(await releaseStock(tx, order), 'Срок оплаты прошёл, резерв снят', clock.now()),
     );
   });
+
+  // Saving an order works its task out again.
+  jobs.schedule('flag-overdue-debts', '10 * * * *', () =>
+    changeEach(and(isOwed, isNull(orders.task), lt(orders.payBy, moscowDay(clock.now()))), async (_tx, order) => order),
+  );
 
   // Saving a closed order that has no buyer erases its contacts.
   jobs.subscribe(accountErased, 'orders', () =>
