@@ -1,3 +1,6 @@
+import { plural } from './format';
+import { formatAmount } from './money';
+
 export const KOPECKS_PER_POINT = 100;
 export const MAX_POINTS_PERCENT = 30;
 
@@ -30,4 +33,10 @@ export function maxPoints(subtotalKopecks: number, balance: number): number {
 /** The points that an order earns. `goodsKopecks` is after the points discount, and without delivery. */
 export function cashback(goodsKopecks: number, tier: Tier): number {
   return wholePoints(goodsKopecks, tier.percent);
+}
+
+/** «1 250 баллов». */
+export function formatPoints(points: number): string {
+  const digits = formatAmount(points * KOPECKS_PER_POINT).replace(/,00$/, '');
+  return `${digits}\u00a0${plural(points, ['балл', 'балла', 'баллов'])}`;
 }

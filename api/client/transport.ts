@@ -6,9 +6,15 @@ import { routeUrl, type Route, type RouteInput, type RouteOutput } from '@/api/c
 /** A file on the phone by its address, or a browser's own. */
 export type Upload = Blob | { uri: string; name: string; type: string };
 
-export type CallInput<R extends Route> = Partial<RouteInput<R>> & { file?: Upload; signal?: AbortSignal };
+export type CallInput<R extends Route> = Partial<RouteInput<R>> & {
+  file?: Upload;
+  signal?: AbortSignal;
+  /** For a large file, whose call may take longer than others. It hears the share that has been sent. */
+  onSent?(share: number): void;
+};
 
 const TIMEOUT_MS = 10_000;
+const LARGE_FILE_TIMEOUT_MS = 300_000;
 
 /** The server gave no answer, so a change may or may not have been made. */
 export class NoAnswerError extends Error {
@@ -59,7 +65,8 @@ export async function send<R extends Route>(
       headers: { ...headers, ...(accessToken && { authorization: `Bearer ${accessToken}` }) },
       data: route.upload && input.file ? formOf(route.upload, input.file) : body,
       signal: input.signal,
-      timeout: TIMEOUT_MS,
+      timeout: input.onSent ? LARGE_FILE_TIMEOUT_MS : TIMEOUT_MS,
+      onUploadProgress: input.onSent && (({ progress = 0 }) => input.onSent?.(progress)),
       transitional: { clarifyTimeoutError: true },
       validateStatus: null,
     })

@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { eraseAccount, signOut, useSession } from '@/api/client/session';
 import { useShop } from '@/api/client/shop';
 import { NotificationSettings } from '../notifications/NotificationSettings';
+import { PointsRow } from '../points/PointsRow';
 import { Button, confirm, ErrorNotice, List, ListRow, Screen, Stack, Text } from '../ui';
 import { LegalLinks } from './LegalScreen';
 import { RequireAccount } from './RequireAccount';
@@ -32,6 +33,7 @@ export function ProfileScreen(): ReactNode {
             <ListRow icon="list" title="Кабинет менеджера" onPress={() => router.push('/office')} />
           )}
           <ListRow icon="box" title="Заказы" onPress={() => router.push('/orders')} />
+          <PointsRow />
           <ListRow icon="wrench" title="Моя оснастка" onPress={() => router.push('/tooling')} />
           <ListRow icon="heart" title="Избранное" onPress={() => router.push('/favourites')} />
           <ListRow icon="company" title="Реквизиты" onPress={() => router.push('/companies')} />

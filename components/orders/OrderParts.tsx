@@ -6,12 +6,13 @@ import { OrderLineSheetLink } from '@/components/kits/MountingSheetLink';
 import { Card, Facts, List, Row, Section, Stack, Text } from '@/components/ui';
 import { formatMoney } from '@/utils/money';
 import { formatDay, formatMoment } from '@/utils/moscow-time';
+import { UNDONE_STATUSES } from '@/utils/orders/status';
 import { KOPECKS_PER_POINT } from '@/utils/points';
 import { StatusChip } from './StatusChip';
 
 export function Summary({ order }: { order: Order }): ReactNode {
   const { paid, paidKopecks, payBy, pointsUsed, pointsEarned, vatKopecks, delivery, status } = order;
-  const isDue = payBy !== null && !paid && status !== 'cancelled' && status !== 'returned';
+  const isDue = payBy !== null && !paid && !UNDONE_STATUSES.includes(status);
   return (
     <Card>
       <StatusChip status={status} />
@@ -29,6 +30,10 @@ export function Summary({ order }: { order: Order }): ReactNode {
           },
           { label: 'В том числе НДС', value: vatKopecks > 0 ? formatMoney(vatKopecks) : null },
           { label: 'Оплачено', value: paidKopecks > 0 ? formatMoney(paidKopecks) : null },
+          {
+            label: 'Осталось оплатить',
+            value: isDue && paidKopecks > 0 ? formatMoney(order.totalKopecks - paidKopecks) : null,
+          },
           { label: 'Оплатить до', value: isDue ? formatDay(payBy) : null },
           { label: 'Начислено баллов', value: pointsEarned > 0 ? String(pointsEarned) : null },
         ]}

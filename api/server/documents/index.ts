@@ -23,7 +23,12 @@ interface Upload {
 /** Whoever passes a transaction holds the order's lock. */
 export interface Documents extends Pick<Pdfs, 'storeUpload'> {
   /** Records the order's invoice and queues its letter. The PDF is made later, off the request's path. */
-  issueInvoice(tx: Db, of: { orderId: string; version: number }, invoice: Invoice, mailTo: string | null): Promise<void>;
+  issueInvoice(
+    tx: Db,
+    of: { orderId: string; version: number },
+    invoice: Invoice,
+    mailTo: string | null,
+  ): Promise<void>;
   withdrawInvoice(tx: Db, orderId: string): Promise<void>;
   /** Records a stored upload in place of the order's last of its kind, and queues its letter. */
   attach(tx: Db, upload: Upload, mailTo: string | null): Promise<void>;
@@ -43,7 +48,9 @@ export async function registerDocuments(platform: Platform): Promise<Documents> 
   workLetters(platform, pdfs);
 
   http.handle(orderRoutes.getDocument, async ({ params: { id }, query }) => {
-    const { pdf, filename } = await pdfs.read(found(signer.verify('document', query.token) === id ? id : null, NO_DOCUMENT));
+    const { pdf, filename } = await pdfs.read(
+      found(signer.verify('document', query.token) === id ? id : null, NO_DOCUMENT),
+    );
     return { bytes: pdf, contentType: 'application/pdf', filename };
   });
 
@@ -65,7 +72,8 @@ export async function registerDocuments(platform: Platform): Promise<Documents> 
 
   return {
     storeUpload: pdfs.storeUpload,
-    issueInvoice: (tx, of, invoice, mailTo) => record(tx, { ...of, kind: 'invoice', title: invoiceTitle(invoice), invoice, mailTo }),
+    issueInvoice: (tx, of, invoice, mailTo) =>
+      record(tx, { ...of, kind: 'invoice', title: invoiceTitle(invoice), invoice, mailTo }),
     withdrawInvoice: async (tx, orderId) => void (await withdraw(tx, orderId, 'invoice')),
     attach: async (tx, upload, mailTo) =>
       record(tx, { ...upload, mailTo, version: 1 + (await withdraw(tx, upload.orderId, upload.kind)) }),
@@ -79,7 +87,11 @@ export async function registerDocuments(platform: Platform): Promise<Documents> 
       return found(document, 'Документ не найден').title;
     },
     async ordersWithFailedMail() {
-      const failed = await db.select({ orderId: documents.orderId }).from(documents).where(isNotNull(documents.mailFailedAt)).limit(FAILURES_LISTED);
+      const failed = await db
+        .select({ orderId: documents.orderId })
+        .from(documents)
+        .where(isNotNull(documents.mailFailedAt))
+        .limit(FAILURES_LISTED);
       return failed.map(({ orderId }) => orderId);
     },
     async listFor(reader, orderIds) {
@@ -93,7 +105,10 @@ export async function registerDocuments(platform: Platform): Promise<Documents> 
         ...row,
         mail: mailStateOf(row),
         sentAt: row.sentAt?.toISOString() ?? null,
-        pdfUrl: routeUrl(orderRoutes.getDocument, { params: row, query: { token: signer.sign('document', row.id, HOUR_MS) } }),
+        pdfUrl: routeUrl(orderRoutes.getDocument, {
+          params: row,
+          query: { token: signer.sign('document', row.id, HOUR_MS) },
+        }),
       }));
     },
   };

@@ -9,15 +9,21 @@ import { documents, type DocumentRow } from './tables';
 
 export const mailJob: Job<{ id: string }> = { name: 'mail-document' };
 
-export function mailStateOf({ mailTo, mailFailedAt, sentAt }: Pick<DocumentRow, 'mailTo' | 'mailFailedAt' | 'sentAt'>): OfficeDocument['mail'] {
+export function mailStateOf({
+  mailTo,
+  mailFailedAt,
+  sentAt,
+}: Pick<DocumentRow, 'mailTo' | 'mailFailedAt' | 'sentAt'>): OfficeDocument['mail'] {
   if (mailFailedAt) return mailTo ? 'retrying' : 'failed';
   if (mailTo) return 'sending';
   return sentAt ? 'sent' : 'none';
 }
 
 function bodyOf({ invoice, title, version }: DocumentRow): string {
-  if (!invoice) return `Во вложении документ: ${title}.${version > 1 ? ' Он заменяет присланный раньше.' : ''}`;
-  const replaces = version > 1 ? '\n\nЗаказ изменён, и этот счёт заменяет прежний. Прежний оплачивать не нужно.' : '';
+  if (!invoice)
+    return `Во вложении документ: ${title}.${version > 1 ? ' Он заменяет присланный раньше.' : ''}`;
+  const replaces =
+    version > 1 ? '\n\nЗаказ изменён, и этот счёт заменяет прежний. Прежний оплачивать не нужно.' : '';
   return `Во вложении счёт на ${formatMoney(invoice.totalKopecks)}. Оплатите его не позднее ${formatDay(invoice.payBy)}${replaces}`;
 }
 
@@ -32,7 +38,10 @@ export function workLetters({ db, jobs, mail, settings, clock }: Platform, pdfs:
       text: `Здравствуйте!\n\n${bodyOf(document)}\n\n${seller.name}, ${seller.phone}`,
       attachments: [{ filename, content: pdf, contentType: 'application/pdf' }],
     });
-    await db.update(documents).set({ mailTo: null, mailFailedAt: null, sentAt: clock.now() }).where(eq(documents.id, id));
+    await db
+      .update(documents)
+      .set({ mailTo: null, mailFailedAt: null, sentAt: clock.now() })
+      .where(eq(documents.id, id));
   }
 
   jobs.work(mailJob, ({ id }, { isLast }) =>

@@ -25,8 +25,11 @@ export const documents = pgTable(
     replacedAt: moment(),
   },
   (table) => [
- unique().on(table.orderId, table.kind, table.version),
- index('documents_unmailed').on(table.orderId).where(sql`mail_failed_at is not null`),],
+    unique().on(table.orderId, table.kind, table.version),
+    index('documents_unmailed')
+      .on(table.orderId)
+      .where(sql`mail_failed_at is not null`),
+  ],
 );
 
 export type DocumentRow = typeof documents.$inferSelect;

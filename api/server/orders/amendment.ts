@@ -20,13 +20,21 @@ import type { OrderRow } from './tables';
 type Amendment = ParsedInput<typeof officeOrderRoutes.amendOrder>['body'];
 
 async function requireAmendable(tx: Db, { delivery }: Parts, order: OrderRow): Promise<void> {
-  if (!isUnshipped(order.status)) throw new ApiError('conflict', 'Изменить можно только заказ, который не отгружен');
-  if (order.paidKopecks > 0) throw new ApiError('conflict', 'По счёту уже есть оплата. Сначала запишите её возврат');
-  if (await delivery.hasActiveShipment(tx, order.id)) throw new ApiError('conflict', 'Сначала отмените заявку у перевозчика');
+  if (!isUnshipped(order.status))
+    throw new ApiError('conflict', 'Изменить можно только заказ, который не отгружен');
+  if (order.paidKopecks > 0)
+    throw new ApiError('conflict', 'По счёту уже есть оплата. Сначала запишите её возврат');
+  if (await delivery.hasActiveShipment(tx, order.id))
+    throw new ApiError('conflict', 'Сначала отмените заявку у перевозчика');
 }
 
 /** Swaps the order's reservation for the new lines'. A product that it had keeps its price. */
-async function reserveGoods(tx: Db, order: OrderRow, wanted: Amendment['lines'], shelf: Shelf): Promise<Goods[]> {
+async function reserveGoods(
+  tx: Db,
+  order: OrderRow,
+  wanted: Amendment['lines'],
+  shelf: Shelf,
+): Promise<Goods[]> {
   await lockProducts(tx, [...order.lines, ...wanted]);
   await releaseStock(tx, order);
   const rows = await lockProducts(tx, wanted);
@@ -63,8 +71,13 @@ export async function amendOrder(
   const cap = pointsCap(sum(goods.map(({ priceKopecks, qty }) => priceKopecks * qty)));
   const points = Math.min(order.pointsUsed, cap);
   if (userId) await parts.points.spend(tx, { userId, orderId, points });
-  const deliveryKopecks = order.deliveryMethod === 'pickup' ? 0 : (amendment.deliveryKopecks ?? order.deliveryKopecks);
-  const { lines, totalKopecks } = totalsOf(goods, { points, deliveryKopecks: deliveryKopecks ?? 0, vatRatePercent });
+  const deliveryKopecks =
+    order.deliveryMethod === 'pickup' ? 0 : (amendment.deliveryKopecks ?? order.deliveryKopecks);
+  const { lines, totalKopecks } = totalsOf(goods, {
+    points,
+    deliveryKopecks: deliveryKopecks ?? 0,
+    vatRatePercent,
+  });
 
   const hadInvoice = order.payBy !== null;
   if (hadInvoice) await parts.documents.withdrawInvoice(tx, orderId);

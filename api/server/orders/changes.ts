@@ -2,7 +2,13 @@ import { eq } from 'drizzle-orm';
 import { ApiError } from '@/api/contract/errors';
 import { formatMoney } from '@/utils/money';
 import { moscowDay } from '@/utils/moscow-time';
-import { NEXT_STATUSES, OPEN_STATUSES, STATUS_TITLES, UNDONE_STATUSES, type OrderStatus } from '@/utils/orders/status';
+import {
+  NEXT_STATUSES,
+  OPEN_STATUSES,
+  STATUS_TITLES,
+  UNDONE_STATUSES,
+  type OrderStatus,
+} from '@/utils/orders/status';
 import { lockProducts, moveStock } from '../catalog/stock';
 import type { Db } from '../platform/database';
 import { found } from '../platform/errors';
@@ -25,7 +31,11 @@ export async function lockOrder(tx: Db, id: string): Promise<OrderRow> {
 }
 
 /** Stores a changed order, and settles all that follows from its status and payments. */
-export async function saveOrder(tx: Db, { points, delivery, clock }: Parts, changed: OrderRow): Promise<OrderRow> {
+export async function saveOrder(
+  tx: Db,
+  { points, delivery, clock }: Parts,
+  changed: OrderRow,
+): Promise<OrderRow> {
   const order = { ...changed, task: taskOf(changed, moscowDay(clock.now())) };
   const { id: orderId, userId, status } = order;
   if (userId) {
@@ -86,7 +96,8 @@ export async function moveOrder(
   if (status === 'delivered' && (order.shipmentPrompt === 'lost' || order.shipmentPrompt === 'returned')) {
     throw new ApiError('conflict', 'Груз не дошёл до покупателя. Отправьте заказ заново или закройте его');
   }
-  if (status === 'shipped' && order.isCancelRequested) throw new ApiError('conflict', ANSWER_CANCELLATION_FIRST);
+  if (status === 'shipped' && order.isCancelRequested)
+    throw new ApiError('conflict', ANSWER_CANCELLATION_FIRST);
   let moved = order;
   if (status === 'cancelled') moved = await releaseStock(tx, order);
   if (status === 'shipped') moved = await shipStock(tx, order);
@@ -100,7 +111,11 @@ export async function moveOrder(
       body: title,
     });
   }
-  return noted({ ...moved, status, isCancelRequested: order.isCancelRequested && status !== 'cancelled' }, title, parts.clock.now());
+  return noted(
+    { ...moved, status, isCancelRequested: order.isCancelRequested && status !== 'cancelled' },
+    title,
+    parts.clock.now(),
+  );
 }
 
 export async function recordPayment(

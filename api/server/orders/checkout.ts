@@ -2,7 +2,6 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { z } from 'zod';
 import { ApiError } from '@/api/contract/errors';
 import type { newOrder } from '@/api/contract/orders';
-import { unitOf } from '@/api/contract/products';
 import { formatMoney, sum } from '@/utils/money';
 import { moscowDay } from '@/utils/moscow-time';
 import { totalsOf } from '@/utils/orders/totals';
@@ -12,6 +11,7 @@ import type { ProductRow } from '../catalog/tables';
 import { onlyRow } from '../platform/database';
 import { lockUser } from '../platform/user-lock';
 import { deferralDaysOf, requireRoomForOrder } from './credit';
+import { goodsOf } from './goods';
 import { invoiceIfReady, readTerms } from './invoicing';
 import type { Parts } from './parts';
 import { orders, type OrderRow } from './tables';
@@ -85,14 +85,7 @@ export async function placeOrder(
     requireStock(rows, inCart);
     const locked = inCart.map((line) => ({ ...line, row: rows.get(line.productId) ?? line.row }));
     const { vatRatePercent } = terms;
-    const goods = shelf.describe(locked).map(({ product, productId, qty, chuck, chuckTitle }) => ({
-      ...{ productId, qty, chuck, chuckTitle, vatRatePercent },
-      sku: product.sku,
-      name: product.name,
-      unit: unitOf(product),
-      priceKopecks: product.priceKopecks,
-      fit: product.fit ?? null,
-    }));
+    const goods = goodsOf(shelf, locked, vatRatePercent);
     const cap = pointsCap(sum(goods.map((line) => line.priceKopecks * line.qty)));
     if (request.pointsUsed > cap)
       throw new ApiError('points_exceeded', `Баллами можно оплатить до 30% товаров: не больше ${cap}`);
@@ -110,6 +103,7 @@ export async function placeOrder(
       ...{ userId, idempotencyKey, docEmail, lines, totalKopecks, deferralDays, vatRatePercent },
       id: crypto.randomUUID(),
       number: Number(onlyRow(numbered).next),
+      profileId: request.profileId,
       status: 'created',
       buyer: { name, inn, kpp, legalAddress },
       pointsUsed: request.pointsUsed,
@@ -119,6 +113,8 @@ export async function placeOrder(
       deliveryKopecks: shipping.priceKopecks,
       paidKopecks: 0,
       payBy: null,
+      invoiceVersion: 1,
+      isCancelRequested: false,
       // The buyer's tick vouches for a `check`. A part that the rules reject always goes to a manager.
       isFitOpen: lines.some(({ fit }) => fit === 'none' || (fit === 'check' && !request.fitCompared)),
       isReserved: true,
@@ -132,7 +128,7 @@ export async function placeOrder(
     await delivery.keep(tx, draft.id, shipping);
     await cart.clear(tx, userId);
     const order = await invoiceIfReady(tx, parts, draft, terms);
-    await tx.insert(orders).values({ ...order, task: taskOf(order) });
+    await tx.insert(orders).values({ ...order, task: taskOf(order, moscowDay(now)) });
     return order;
   });
 }

@@ -3,8 +3,10 @@ import { orderRoutes } from '@/api/contract/orders';
 import { moscowDay } from '@/utils/moscow-time';
 import { onlyRow } from '../platform/database';
 import type { Platform } from '../platform/platform';
+import { requestCancellation } from './cancellation-request';
 import { placeOrder } from './checkout';
 import { deferralDaysOf } from './credit';
+import { serveDeferrals } from './deferral-routes';
 import { serveOrderDelivery } from './delivery';
 import { serveOffice } from './office-routes';
 import type { Below } from './parts';
@@ -29,7 +31,11 @@ export async function registerOrders(platform: Platform, below: Below): Promise<
   http.handle(orderRoutes.getOrder, ({ user, params }) =>
     readOrder(parts, and(eq(orders.id, params.id), eq(orders.userId, user.id))),
   );
+  http.handle(orderRoutes.requestCancellation, async ({ user, params }) =>
+    onlyRow(await presentOrders(parts, [await requestCancellation(parts, user.id, params.id)])),
+  );
   serveOffice(parts);
+  serveDeferrals(parts);
   serveOrderDelivery(parts);
   scheduleUpkeep(parts);
 }

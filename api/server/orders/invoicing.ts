@@ -54,7 +54,9 @@ export function noted(order: OrderRow, text: string, at: Date): OrderRow {
 
 /** The profile's address as it is today, or as it was at checkout when the profile is gone. */
 export async function documentAddressOf(db: Db, { profileId, docEmail }: OrderRow): Promise<string | null> {
-  const [profile] = profileId ? await db.select().from(buyerProfiles).where(eq(buyerProfiles.id, profileId)) : [];
+  const [profile] = profileId
+    ? await db.select().from(buyerProfiles).where(eq(buyerProfiles.id, profileId))
+    : [];
   return profile?.docEmail ?? docEmail;
 }
 
@@ -93,5 +95,9 @@ export async function invoiceIfReady(tx: Db, parts: Parts, order: OrderRow, term
     },
     order.docEmail,
   );
-  return noted({ ...order, payBy }, order.invoiceVersion > 1 ? 'Выставлен новый счёт' : 'Счёт выставлен', now);
+  return noted(
+    { ...order, payBy },
+    order.invoiceVersion > 1 ? 'Выставлен новый счёт' : 'Счёт выставлен',
+    now,
+  );
 }

@@ -40,7 +40,9 @@ export function serveOffice(parts: Parts): void {
     return onlyRow(await presentOrders(parts, [saved]));
   }
 
-  http.handle(officeOrderRoutes.listOrders, async ({ query }) => readPage(parts, await matchesSearch(parts, query), query));
+  http.handle(officeOrderRoutes.listOrders, async ({ query }) =>
+    readPage(parts, await matchesSearch(parts, query), query),
+  );
   http.handle(officeOrderRoutes.reviewOrder, ({ params }) => reviewOrder(parts, params.id));
   http.handle(officeOrderRoutes.getOrder, ({ params }) => readOrder(parts, eq(orders.id, params.id)));
   http.handle(officeOrderRoutes.moveOrder, ({ params, body, user }) =>
@@ -71,7 +73,12 @@ export function serveOffice(parts: Parts): void {
           );
         }
         const docEmail = await documentAddressOf(tx, order);
-        return invoiceIfReady(tx, parts, { ...order, docEmail, totalKopecks: sumsOf(order).totalKopecks }, terms);
+        return invoiceIfReady(
+          tx,
+          parts,
+          { ...order, docEmail, totalKopecks: sumsOf(order).totalKopecks },
+          terms,
+        );
       });
     },
   );
@@ -83,7 +90,8 @@ export function serveOffice(parts: Parts): void {
 
   http.handle(officeOrderRoutes.declineCancellation, ({ params, user }) =>
     change(params.id, user, async (_tx, order) => {
-      if (!order.isCancelRequested) throw new ApiError('conflict', 'Покупатель не просит отменить этот заказ');
+      if (!order.isCancelRequested)
+        throw new ApiError('conflict', 'Покупатель не просит отменить этот заказ');
       return noted({ ...order, isCancelRequested: false }, 'Менеджер оставил заказ в силе', clock.now());
     }),
   );

@@ -11,6 +11,9 @@ export async function presentOrders({ db, documents }: Parts, rows: OrderRow[]):
     db,
     rows.map(({ id }) => id),
   );
+  const unmailed = new Set(
+    issued.filter(({ mail }) => mail === 'retrying' || mail === 'failed').map(({ orderId }) => orderId),
+  );
   return rows.map((row) => ({
     ...row,
     ...sumsOf(row),
@@ -20,6 +23,7 @@ export async function presentOrders({ db, documents }: Parts, rows: OrderRow[]):
     delivery: { method: row.deliveryMethod, title: row.deliveryTitle, priceKopecks: row.deliveryKopecks },
     payment: row.deferralDays === null ? 'invoice' : 'deferred',
     paid: isPaid(row),
+    task: row.task ?? (unmailed.has(row.id) ? 'mail' : null),
     invoiceWaitsFor: invoiceWaitsFor(row),
     documents: issued.filter(({ orderId }) => orderId === row.id),
   }));

@@ -28,7 +28,10 @@ async function reviewFits({ fitment, plates }: Parts, { lines, userId }: OrderRo
   return reviews;
 }
 
-export async function reviewOrder(parts: Parts, id: string): Promise<RouteOutput<typeof officeOrderRoutes.reviewOrder>> {
+export async function reviewOrder(
+  parts: Parts,
+  id: string,
+): Promise<RouteOutput<typeof officeOrderRoutes.reviewOrder>> {
   const [row] = await parts.db
     .select({ order: orders, email: users.email, days: deferrals.days })
     .from(orders)
@@ -36,5 +39,8 @@ export async function reviewOrder(parts: Parts, id: string): Promise<RouteOutput
     .leftJoin(deferrals, eq(deferrals.userId, orders.userId))
     .where(eq(orders.id, id));
   const { order, email, days } = found(row, 'Заказ не найден');
-  return { customer: email ? { email, deferralDays: days ?? 0 } : null, fits: await reviewFits(parts, order) };
+  return {
+    customer: email ? { email, deferralDays: days ?? 0 } : null,
+    fits: await reviewFits(parts, order),
+  };
 }

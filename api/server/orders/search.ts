@@ -15,7 +15,10 @@ function matchesText({ db }: Parts, typed: string): SQL | undefined {
   const number = /^[№#]?\s*(\d{1,9})(-\d+)?$/.exec(typed)?.[1];
   if (number) return eq(orders.number, Number(number));
   if (typed.includes('@')) {
-    return inArray(orders.userId, db.select({ id: users.id }).from(users).where(eq(users.email, typed.toLowerCase())));
+    return inArray(
+      orders.userId,
+      db.select({ id: users.id }).from(users).where(eq(users.email, typed.toLowerCase())),
+    );
   }
   const words = typed.match(/[\p{L}\d]+/gu) ?? [''];
   // A regular expression, so that е and ё find each other.
@@ -23,7 +26,10 @@ function matchesText({ db }: Parts, typed: string): SQL | undefined {
   return and(...words.slice(0, 8).map(holds));
 }
 
-export async function matchesSearch(parts: Parts, { q, status, waiting, unpaid, overdue }: Search): Promise<SQL | undefined> {
+export async function matchesSearch(
+  parts: Parts,
+  { q, status, waiting, unpaid, overdue }: Search,
+): Promise<SQL | undefined> {
   const unmailed = waiting ? await parts.documents.ordersWithFailedMail() : [];
   return and(
     q ? matchesText(parts, q) : undefined,

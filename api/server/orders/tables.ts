@@ -71,7 +71,9 @@ export const orders = pgTable(
     unique().on(table.userId, table.idempotencyKey),
     index().on(table.userId, table.number),
     index().on(table.status, table.number),
-    index('orders_underpaid').on(table.number).where(sql`paid_kopecks < total_kopecks and status not in ('cancelled', 'returned')`),
+    index('orders_underpaid')
+      .on(table.number)
+      .where(sql`paid_kopecks < total_kopecks and status not in ('cancelled', 'returned')`),
     index('orders_by_inn').on(sql`(buyer ->> 'inn')`),
     index('orders_by_name').using('gin', sql`(buyer ->> 'name') gin_trgm_ops`),
     index('orders_with_task').on(table.number).where(isNotNull(table.task)),

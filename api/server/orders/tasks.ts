@@ -27,6 +27,10 @@ export function taskOf(order: OrderRow, today: Day): OrderTask | null {
   const { status, deferralDays, payBy } = order;
   if (order.isCancelRequested && isUnshipped(status)) return 'cancel_request';
   const isDebtOverdue =
-    deferralDays !== null && payBy !== null && payBy < today && !isPaid(order) && !UNDONE_STATUSES.includes(status);
+    deferralDays !== null &&
+    payBy !== null &&
+    payBy < today &&
+    !isPaid(order) &&
+    !UNDONE_STATUSES.includes(status);
   return nextStep(order) ?? (isDebtOverdue ? 'overdue' : null);
 }

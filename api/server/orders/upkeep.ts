@@ -35,7 +35,10 @@ export function scheduleUpkeep(parts: Parts): void {
 
   // Saving an order works its task out again.
   jobs.schedule('flag-overdue-debts', '10 * * * *', () =>
-    changeEach(and(isOwed, isNull(orders.task), lt(orders.payBy, moscowDay(clock.now()))), async (_tx, order) => order),
+    changeEach(
+      and(isOwed, isNull(orders.task), lt(orders.payBy, moscowDay(clock.now()))),
+      async (_tx, order) => order,
+    ),
   );
 
   // Saving a closed order that has no buyer erases its contacts.

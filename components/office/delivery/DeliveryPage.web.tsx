@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useRouteQuery } from '@/api/client/queries';
 import { deliverySettingsRoutes } from '@/api/contract/delivery-settings';
-import { Notice, QueryState, Screen, Section } from '@/components/ui';
+import { Notice, QueryState, Section } from '@/components/ui';
 import { Columns } from '../Columns';
+import { OfficeScreen } from '../OfficeScreen';
 import { BoxesForm } from './BoxesForm';
 import { WarehouseForm } from './WarehouseForm';
 
 export default function DeliveryPage(): ReactNode {
   return (
-    <Screen wide title="Склад и коробки">
+    <OfficeScreen title="Склад и коробки">
       <QueryState query={useRouteQuery(deliverySettingsRoutes.getDeliverySettings)}>
         {({ warehouse, boxes, connected }) => (
           <Columns>
@@ -27,6 +28,6 @@ export default function DeliveryPage(): ReactNode {
           </Columns>
         )}
       </QueryState>
-    </Screen>
+    </OfficeScreen>
   );
 }

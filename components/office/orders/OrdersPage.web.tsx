@@ -4,41 +4,23 @@ import { useOfficeOrders } from '@/api/client/office-orders';
 import { METHOD_TITLES } from '@/api/contract/delivery';
 import type { OfficeOrder } from '@/api/contract/office-orders';
 import { StatusChip } from '@/components/orders/StatusChip';
-import {
-  Button,
-  Chip,
-  EmptyState,
-  List,
-  QueryState,
-  Row,
-  Screen,
-  SearchField,
-  size,
-  Stack,
-  Text,
-  Touchable,
-} from '@/components/ui';
+import { Chip, Row, SearchField, Stack, Text, Touchable } from '@/components/ui';
 import { formatMoney } from '@/utils/money';
 import { formatMoment } from '@/utils/moscow-time';
-import { ORDER_STATUSES, STATUS_TITLES, type OrderStatus } from '@/utils/orders/status';
+import { ORDER_STATUSES, STATUS_TITLES } from '@/utils/orders/status';
+import { Cell } from '../Cell';
+import { OfficeScreen } from '../OfficeScreen';
+import { PAGE_SIZE, PagedList } from '../PagedList';
 import { TaskBadge } from './TaskBadge';
 
-const PAGE = 50;
-const FILTERS = { waiting: 'Ждут менеджера', all: 'Все', ...STATUS_TITLES };
-type Filter = 'waiting' | 'all' | OrderStatus;
-
-function Cell({ share = 1, main, note }: { share?: number; main: ReactNode; note?: string }): ReactNode {
-  return (
-    <Stack gap="none" style={{ flexGrow: share, flexBasis: (size.side / 2) * share }}>
-      {main}
-      {note && (
-        <Text variant="small" color="muted">
-          {note}
-        </Text>
-      )}
-    </Stack>
-  );
-}
+const FILTERS = {
+  waiting: 'Ждут менеджера',
+  all: 'Все',
+  unpaid: 'Не оплачены',
+  overdue: 'Просрочены',
+  ...STATUS_TITLES,
+};
+type Filter = keyof typeof FILTERS;
 
 function OrderRow({ order }: { order: OfficeOrder }): ReactNode {
   const unpaid = order.payment === 'deferred' ? 'отсрочка' : 'не оплачен';
@@ -62,91 +44,46 @@ function OrderRow({ order }: { order: OfficeOrder }): ReactNode {
 }
 
 export default function OrdersPage(): ReactNode {
-  const [{ filter, number, offset }, setView] = useState({
-    filter: 'waiting' as Filter,
-    number: '',
-    offset: 0,
-  });
-  const narrowed = {
-    waiting: filter === 'waiting',
-    status: ORDER_STATUSES.find((status) => status === filter),
-  };
+  const [{ filter, q, offset }, setView] = useState({ filter: 'waiting' as Filter, q: '', offset: 0 });
   const orders = useOfficeOrders({
-    limit: PAGE,
-    offset,
-    ...(Number(number) ? { number: Number(number) } : narrowed),
+    ...{ q, offset, limit: PAGE_SIZE },
+    waiting: filter === 'waiting',
+    unpaid: filter === 'unpaid',
+    overdue: filter === 'overdue',
+    status: ORDER_STATUSES.find((status) => status === filter),
   });
-  const turn = (pages: number): void => setView({ filter, number, offset: offset + pages * PAGE });
-  const actions = (
-    <Row>
-      <Button
-        variant="onChrome"
-        icon="truck"
-        label="Склад и коробки"
-        onPress={() => router.push('/office/delivery')}
-      />
-      <Button
-        variant="onChrome"
-        icon="filters"
-        label="Настройки"
-        onPress={() => router.push('/office/settings')}
-      />
-    </Row>
-  );
 
   return (
-    <Screen wide title="Заказы" actions={actions}>
+    <OfficeScreen title="Заказы">
       <Stack>
         <SearchField
-          label="Номер заказа"
-          placeholder="Номер заказа"
-          inputMode="numeric"
-          maxLength={9}
-          value={number}
-          onChangeText={(typed) => setView({ filter: 'all', number: typed.replace(/\D/g, ''), offset: 0 })}
+          label="Поиск заказа"
+          placeholder="Номер, компания, ИНН или почта"
+          value={q}
+          onChangeText={(typed) => setView({ filter: q ? filter : 'all', q: typed, offset: 0 })}
         />
         <Row wrap>
-          {(['waiting', 'all', ...ORDER_STATUSES] as const).map((one) => (
+          {(Object.keys(FILTERS) as Filter[]).map((one) => (
             <Chip
               key={one}
               label={FILTERS[one]}
               selected={one === filter}
-              onPress={() => setView({ filter: one, number: '', offset: 0 })}
+              onPress={() => setView({ filter: one, q, offset: 0 })}
             />
           ))}
         </Row>
       </Stack>
-      <QueryState query={orders}>
-        {({ items, total }) => (
-          <>
-            {items.length === 0 ? (
-              <EmptyState
-                icon="list"
-                title={filter === 'waiting' ? 'Всё разобрано' : 'Таких заказов нет'}
-                message="Новые заказы появятся здесь сами."
-              />
-            ) : (
-              <List>
-                {items.map((order) => (
-                  <OrderRow key={order.id} order={order} />
-                ))}
-              </List>
-            )}
-            {(total > PAGE || offset > 0) && (
-              <Row justify="space-between">
-                <Button variant="secondary" label="Новее" disabled={offset === 0} onPress={() => turn(-1)} />
-                <Text color="muted">Всего {total}</Text>
-                <Button
-                  variant="secondary"
-                  label="Старше"
-                  disabled={offset + PAGE >= total}
-                  onPress={() => turn(1)}
-                />
-              </Row>
-            )}
-          </>
-        )}
-      </QueryState>
-    </Screen>
+      <PagedList
+        query={orders}
+        offset={offset}
+        onTurn={(next) => setView({ filter, q, offset: next })}
+        empty={{
+          title: filter === 'waiting' && !q ? 'Всё разобрано' : 'Таких заказов нет',
+          message: 'Новые заказы появятся здесь сами.',
+        }}
+      >
+        {(order) => <OrderRow key={order.id} order={order} />}
+      </PagedList>
+    </OfficeScreen>
   );
 }

@@ -18,6 +18,7 @@ interface Props<Name extends string> {
   labels: Record<Name, string>;
   initial: Record<NoInfer<Name>, string | number | null>;
   multiline?: boolean;
+  children?: ReactNode;
 }
 
 export function SettingsForm<Name extends string>({
@@ -27,8 +28,9 @@ export function SettingsForm<Name extends string>({
   labels,
   initial,
   multiline,
+  children,
 }: Props<Name>): ReactNode {
-  const save = useRouteMutation(route, [settingsRoutes.getSettings]);
+  const save = useRouteMutation(route, [settingsRoutes.getSettings, route]);
   const names = Object.keys(labels) as Name[];
   const resolver: Resolver<Typed, unknown, object> = zodResolver(schema as z.ZodType<object, Typed>);
   const defaultValues: Typed = Object.fromEntries(names.map((name) => [name, String(initial[name] ?? '')]));
@@ -41,6 +43,7 @@ export function SettingsForm<Name extends string>({
   return (
     <Section title={title}>
       <Card>
+        {children}
         {names.map((name) => (
           <FormField
             key={name}

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
+import { useDeferrals } from '@/api/client/office-orders';
 import { useRouteQuery } from '@/api/client/queries';
 import { officeOrderRoutes } from '@/api/contract/office-orders';
 import { sellerInput, settingsRoutes, tradeTerms } from '@/api/contract/settings';
-import { QueryState, Screen } from '@/components/ui';
+import { Facts, QueryState } from '@/components/ui';
 import { parseDecimal } from '@/utils/format';
 import { parseDay, type Day } from '@/utils/moscow-time';
 import { Columns } from '../Columns';
+import { OfficeScreen } from '../OfficeScreen';
 import { SettingsForm } from './SettingsForm';
 
 const SELLER_LABELS = {
@@ -52,8 +54,9 @@ const typedDeferral = z
 const listed = (days: Day[]): string => days.map((day) => day.split('-').reverse().join('.')).join(', ');
 
 export default function SettingsPage(): ReactNode {
+  const deferrals = useDeferrals().data?.items ?? [];
   return (
-    <Screen wide title="Настройки">
+    <OfficeScreen title="Настройки">
       <QueryState query={useRouteQuery(settingsRoutes.getSettings)}>
         {({ seller, tradeTerms: terms, calendar }) => (
           <Columns>
@@ -64,7 +67,14 @@ export default function SettingsPage(): ReactNode {
                 schema={typedDeferral}
                 labels={{ email: 'Почта, с которой входит покупатель', days: 'Дней отсрочки (0 — отменить)' }}
                 initial={{ email: '', days: '' }}
-              />
+              >
+                <Facts
+                  items={deferrals.map(({ email, deferralDays }) => ({
+                    label: email,
+                    value: `${deferralDays} дн.`,
+                  }))}
+                />
+              </SettingsForm>
               <SettingsForm
                 title="Условия продажи"
                 route={settingsRoutes.saveTradeTerms}
@@ -103,6 +113,6 @@ export default function SettingsPage(): ReactNode {
           </Columns>
         )}
       </QueryState>
-    </Screen>
+    </OfficeScreen>
   );
 }

@@ -1,7 +1,8 @@
 import { mayLeave } from '../invoicing';
 import type { OrderRow } from '../tables';
 
-export const ANSWER_CANCELLATION_FIRST = 'Покупатель просит отменить заказ. Сначала отмените его или откажите';
+export const ANSWER_CANCELLATION_FIRST =
+  'Покупатель просит отменить заказ. Сначала отмените его или откажите';
 
 /** Why an order cannot be booked, given a tracking number or handed over. Null when it can. */
 export function holdReason(order: OrderRow): string | null {

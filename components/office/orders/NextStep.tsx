@@ -1,15 +1,11 @@
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
+import type { ReactNode } from 'react';
 import { useOrderCommand } from '@/api/client/office-orders';
 import { officeOrderRoutes, type OfficeOrder } from '@/api/contract/office-orders';
 import { Button, Card, confirm, ErrorNotice, Row, Section, Text } from '@/components/ui';
-import { formatAmount, formatMoney, parseMoney } from '@/utils/money';
-import { NEXT_STATUSES, type OrderStatus } from '@/utils/orders/status';
+import { isUnshipped, NEXT_STATUSES, type OrderStatus } from '@/utils/orders/status';
 import { FieldAction } from '../FieldAction';
+import { roubles } from './roubles';
 import { TaskBadge } from './TaskBadge';
-
-const roubles = z.string().transform(parseMoney).pipe(z.int('Введите сумму в рублях, например 1 250,50'));
 
 const MOVES: Partial<Record<OrderStatus, string>> = {
   confirmed: 'Подтвердить',
@@ -21,10 +17,11 @@ export function NextStep({ order }: { order: OfficeOrder }): ReactNode {
   const move = useOrderCommand(officeOrderRoutes.moveOrder);
   const settle = useOrderCommand(officeOrderRoutes.settleOrder);
   const undelivered = useOrderCommand(officeOrderRoutes.settleUndelivered);
+  const decline = useOrderCommand(officeOrderRoutes.declineCancellation);
   const { id, status, task } = order;
   const params = { id };
   const [next] = NEXT_STATUSES[status];
-  if (!next) return null;
+  if (!next) return <TaskBadge task={task} />;
   const waits = order.invoiceWaitsFor;
   const isUndelivered = status === 'shipped' && (task === 'lost' || task === 'returned');
   const isUnpaid = status === 'confirmed' && !order.paid && order.payment === 'invoice';
@@ -67,7 +64,12 @@ export function NextStep({ order }: { order: OfficeOrder }): ReactNode {
           />
         )}
         <ErrorNotice
-          error={move.error ?? undelivered.error ?? (settle.variables?.body?.fitChecked && settle.error)}
+          error={
+            move.error ??
+            decline.error ??
+            undelivered.error ??
+            (settle.variables?.body?.fitChecked && settle.error)
+          }
         />
         <Row wrap>
           {isUndelivered && (
@@ -101,7 +103,15 @@ export function NextStep({ order }: { order: OfficeOrder }): ReactNode {
               onPress={() => move.mutate({ params, body: { status: next } })}
             />
           )}
-          {NEXT_STATUSES[status].includes('cancelled') && (
+          {order.isCancelRequested && (
+            <Button
+              variant="secondary"
+              label="Оставить заказ в силе"
+              loading={decline.isPending}
+              onPress={() => decline.mutate({ params })}
+            />
+          )}
+          {isUnshipped(status) && (
             <Button
               variant="danger"
               label="Отменить заказ"
@@ -111,36 +121,6 @@ export function NextStep({ order }: { order: OfficeOrder }): ReactNode {
             />
           )}
         </Row>
-      </Card>
-    </Section>
-  );
-}
-
-/** Give it `paidKopecks` as its key: each payment then gets a new id, and a retry the same one. */
-export function Payment({ order }: { order: OfficeOrder }): ReactNode {
-  const record = useOrderCommand(officeOrderRoutes.recordPayment);
-  const [id] = useState(randomUUID);
-  const isUndone = order.status === 'cancelled' || order.status === 'returned';
-  const due = (isUndone ? 0 : order.totalKopecks) - order.paidKopecks;
-  if (order.payBy === null || due === 0) return null;
-  return (
-    <Section title={due > 0 ? 'Оплата' : 'Возврат оплаты'}>
-      <Card>
-        <FieldAction
-          isMain={order.status !== 'created' && (due < 0 || order.payment === 'invoice')}
-          label="Сумма, ₽"
-          hint={`${due > 0 ? 'Осталось получить' : 'Осталось вернуть'} ${formatMoney(Math.abs(due))}`}
-          action={due > 0 ? 'Записать оплату' : 'Записать возврат'}
-          inputMode="decimal"
-          initial={formatAmount(Math.abs(due))}
-          rule={roubles}
-          onSubmit={(amount) =>
-            record.mutateAsync({
-              params: { id: order.id },
-              body: { id, amountKopecks: Math.sign(due) * amount },
-            })
-          }
-        />
       </Card>
     </Section>
   );
