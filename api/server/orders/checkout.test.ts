@@ -6,6 +6,7 @@ import { officeOrderRoutes } from '@/api/contract/office-orders';
 import { orderRoutes } from '@/api/contract/orders';
 import { pointsRoutes } from '@/api/contract/points';
 import { productRoutes } from '@/api/contract/products';
+import { balanceOf, commandsOf, givePoints } from '@/tests/support/managing';
 import {
   addProduct,
   modelId,
@@ -27,25 +28,14 @@ async function buyerWith(...lines) {
   for (const { id } of lines) await putInCart(buyer, id);
   return buyer;
 }
-const move = ({ id }, status) =>
-  manager.call(officeOrderRoutes.moveOrder, { params: { id }, body: { status } });
-const pay = ({ id, totalKopecks }) =>
-  manager.call(officeOrderRoutes.recordPayment, {
-    params: { id },
-    body: { id: randomUUID(), amountKopecks: totalKopecks },
-  });
-const balanceOf = async (buyer) => (await buyer.call(pointsRoutes.getPoints)).balance;
-const givePoints = (buyer, points) =>
-  shop.db.transaction((tx) =>
-    shop.points.earn(tx, { userId: buyer.id, orderId: randomUUID(), goodsKopecks: points * 100_00 }),
-  );
+const { move, pay } = commandsOf(manager);
 const refusalsOf = (results) => results.flatMap(({ reason }) => reason?.code ?? []);
 
 test('three lines of 333,33 with 299 points: the order, the PDF, its QR and the letter agree', async () => {
   const buyer = await buyerWith(
     ...(await Promise.all([1, 2, 3].map(() => addProduct(shop, { priceKopecks: 333_33 })))),
   );
-  await givePoints(buyer, 500);
+  await givePoints(shop, buyer, 500);
   await expect(placeOrder(buyer, { pointsUsed: 300 })).rejects.toMatchObject({ code: 'points_exceeded' });
   const order = await placeOrder(buyer, { pointsUsed: 299 });
   expect(order.lines.map((line) => line.discountKopecks)).toEqual([99_67, 99_67, 99_66]);
@@ -132,7 +122,7 @@ test('an unconfirmed fit holds the invoice until the buyer or a manager has comp
 test('points are spent once, returned once and earned once', async () => {
   const jaw = await addProduct(shop);
   const buyer = await buyerWith(jaw);
-  await givePoints(buyer, 3000);
+  await givePoints(shop, buyer, 3000);
   const confirm = await openCheckout(buyer, { pointsUsed: 3000 });
   const order = await confirm();
   await putInCart(buyer, jaw.id);
@@ -146,6 +136,8 @@ test('points are spent once, returned once and earned once', async () => {
   for (const status of ['confirmed', 'shipped']) await move(deferred, status);
   await Promise.all([move(deferred, 'delivered'), pay(deferred)]);
   expect(await balanceOf(buyer)).toBe(3100);
+  const { items } = await buyer.call(pointsRoutes.listPointsHistory);
+  expect(items.map(({ delta }) => delta)).toEqual([100, 3000, -3000, 3000]);
 });
 
 test('unpaid goods do not leave, and give up their stock after the pay-by date', async () => {
