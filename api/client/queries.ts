@@ -28,6 +28,11 @@ export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
   hydrateOptions: { defaultOptions: { queries: { gcTime: KEPT_MS } } },
 };
 
+/** What the device kept is shown first, and is never taken for fresh after a restart. */
+export function distrustRestored(): void {
+  void queryClient.invalidateQueries({ refetchType: 'none' });
+}
+
 /** Query options that keep the reply on the device, to be read with no network. */
 export const KEPT_OFFLINE = { meta: { offline: true }, gcTime: KEPT_MS };
 

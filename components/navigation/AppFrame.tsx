@@ -5,7 +5,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { persistOptions, queryClient } from '@/api/client/queries';
+import { distrustRestored, persistOptions, queryClient } from '@/api/client/queries';
 import { restoreSession, useSession } from '@/api/client/session';
 import { useConnectionWatch, useShop } from '@/api/client/shop';
 import { useIsOnline } from '@/api/client/transport';
@@ -54,7 +54,11 @@ export function AppFrame(): ReactNode {
   useEffect(() => void restoreSession(), []);
 
   return (
-    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+    <PersistQueryClientProvider
+      client={queryClient}
+      persistOptions={persistOptions}
+      onSuccess={distrustRestored}
+    >
       <View style={{ flex: 1, backgroundColor: background }}>
         <StatusBar style="light" />
         {isReady && (hasFonts || fontError) && (

@@ -56,6 +56,7 @@ export function Contents({ order }: { order: Order }): ReactNode {
               <Row justify="space-between">
                 <Text variant="small" color="muted">
                   {line.qty} {line.unit}. × {formatMoney(line.priceKopecks)}
+                  {line.discountKopecks > 0 && ` − ${formatMoney(line.discountKopecks)}`}
                 </Text>
                 <Text variant="strong">{formatMoney(line.totalKopecks)}</Text>
               </Row>

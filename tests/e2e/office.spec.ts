@@ -187,7 +187,7 @@ test('a manager adds a chuck and a jaw for it, and a buyer finds them', async ({
   await office.getByRole('checkbox', { name: /Размеры подтверждены/ }).click();
   await press(office, 'Сохранить');
   await see(office, 'заполните все размеры крепления');
-  await press(office, '1,5×60°');
+  await office.getByRole('checkbox', { name: '1,5×60°' }).click();
   await press(office, 'Сохранить');
   await see(office, 'Уралпатрон УП-230. Новая модель');
 
@@ -204,7 +204,7 @@ test('a manager adds a chuck and a jaw for it, and a buyer finds them', async ({
   };
   for (const [name, text] of Object.entries(jaw)) await type(office, name, text);
   await office.getByRole('searchbox', { name: /Подходит к патронам/ }).fill('уп 230');
-  await press(office, 'Уралпатрон УП-230');
+  await office.getByRole('checkbox', { name: 'Уралпатрон УП-230' }).click();
   await press(office, 'Сохранить');
   await see(office, /Ширина паза: у патрона 15\sмм, у кулачков 14\sмм/);
   await type(office, 'Паз или шип, мм', '15');

@@ -200,6 +200,7 @@ CREATE TABLE "documents" (
 	"file_key" text,
 	"mail_to" text,
 	"sent_at" timestamp with time zone,
+	"mail_failed_at" timestamp with time zone,
 	"issued_at" timestamp with time zone NOT NULL,
 	"replaced_at" timestamp with time zone,
 	CONSTRAINT "documents_orderId_kind_version_unique" UNIQUE("order_id","kind","version")
@@ -273,6 +274,7 @@ CREATE TABLE "orders" (
 	"number" integer NOT NULL,
 	"user_id" uuid,
 	"idempotency_key" text NOT NULL,
+	"profile_id" uuid,
 	"status" text NOT NULL,
 	"buyer" jsonb NOT NULL,
 	"doc_email" text,
@@ -287,7 +289,9 @@ CREATE TABLE "orders" (
 	"paid_kopecks" bigint DEFAULT 0 NOT NULL,
 	"deferral_days" integer,
 	"pay_by" date,
+	"invoice_version" integer DEFAULT 1 NOT NULL,
 	"is_fit_open" boolean NOT NULL,
+	"is_cancel_requested" boolean DEFAULT false NOT NULL,
 	"is_reserved" boolean NOT NULL,
 	"shipment_prompt" text,
 	"task" text,
@@ -421,10 +425,14 @@ CREATE UNIQUE INDEX "saved_addresses_user_id_key_index" ON "saved_addresses" USI
 CREATE UNIQUE INDEX "shipments_order_id_attempt_index" ON "shipments" USING btree ("order_id","attempt");--> statement-breakpoint
 CREATE INDEX "shipments_next_poll_at_index" ON "shipments" USING btree ("next_poll_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "one_live_shipment" ON "shipments" USING btree ("order_id") WHERE "shipments"."state" in ('booking', 'unsure', 'booked');--> statement-breakpoint
+CREATE INDEX "documents_unmailed" ON "documents" USING btree ("order_id") WHERE mail_failed_at is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_id_sent_at_index" ON "notifications" USING btree ("user_id","sent_at");--> statement-breakpoint
 CREATE INDEX "notifications_id_index" ON "notifications" USING btree ("id") WHERE "notifications"."sent_at" is null;--> statement-breakpoint
 CREATE INDEX "orders_user_id_number_index" ON "orders" USING btree ("user_id","number");--> statement-breakpoint
 CREATE INDEX "orders_status_number_index" ON "orders" USING btree ("status","number");--> statement-breakpoint
+CREATE INDEX "orders_underpaid" ON "orders" USING btree ("number") WHERE paid_kopecks < total_kopecks and status not in ('cancelled', 'returned');--> statement-breakpoint
+CREATE INDEX "orders_by_inn" ON "orders" USING btree ((buyer ->> 'inn'));--> statement-breakpoint
+CREATE INDEX "orders_by_name" ON "orders" USING gin ((buyer ->> 'name') gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "orders_with_task" ON "orders" USING btree ("number") WHERE "orders"."task" is not null;--> statement-breakpoint
 CREATE INDEX "payments_order_id_index" ON "payments" USING btree ("order_id");--> statement-breakpoint
 CREATE INDEX "plate_scans_user_id_created_at_index" ON "plate_scans" USING btree ("user_id","created_at");--> statement-breakpoint
