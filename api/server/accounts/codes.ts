@@ -53,11 +53,12 @@ export function createCodes(platform: Platform, config: AccountsConfig): Codes {
         .onConflictDoUpdate({ target: signInCodes.email, set: fresh });
       try {
         // Not a job: the buyer is waiting, and must hear at once if the letter cannot go.
-        await mail.send({
+        const letter = {
           to: email,
           subject: `Код для входа: ${code}`,
           text: `Ваш код для входа: ${code}\n\nОн действует ${VALID_MINUTES} минут. Если вы его не запрашивали, просто удалите это письмо.`,
-        });
+        };
+        await mail.send(letter, { isAwaited: true });
       } catch (err) {
         log.warn({ err }, 'sign-in code not sent');
         throw new ApiError(

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { deliveryRoutes, place as placeSchema, type Place } from '@/api/contract/delivery';
 import { DAY_MS } from '@/utils/moscow-time';
 import type { Platform } from '../platform/platform';
-import { within } from './deadline';
+import { within } from '../platform/deadline';
 
 const part = z.string().nullish();
 

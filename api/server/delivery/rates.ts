@@ -4,7 +4,7 @@ import { HOUR_MS, MINUTE_MS } from '@/utils/moscow-time';
 import type { Platform } from '../platform/platform';
 import type { Answer, Carrier, QuoteRequest } from './carrier';
 import { cacheKey, placeFields, type Connections } from './connections';
-import { within } from './deadline';
+import { within } from '../platform/deadline';
 import { carrierRates, type Rate } from './tables';
 
 const ANSWER_KEPT_MS = 6 * HOUR_MS;

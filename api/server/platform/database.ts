@@ -4,6 +4,7 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import type { ConstructorOptions } from 'pg-boss';
+import { OperatorError } from './environment';
 import { packagePath } from './package-path';
 
 type Rows<Row> = { rows: Row[] };
@@ -28,22 +29,58 @@ export const NAMING = { casing: 'snake_case' } as const;
 const MIGRATION_LOCK = 7_100_2675;
 const CONNECT_TIMEOUT_MS = 8000;
 
-export async function openPostgres(url: string, poolSize: number, log: FastifyBaseLogger): Promise<Database> {
-  const connection = { connectionString: url, connectionTimeoutMillis: CONNECT_TIMEOUT_MS };
-  const migrator = new pg.Client(connection);
-  await migrator.connect();
+/** Checks that the database can hold a Russian shop, and brings its tables up to date. */
+async function prepare(connection: pg.ClientConfig): Promise<void> {
+  const client = new pg.Client(connection).on('error', () => undefined);
+  await client.connect().catch(({ message, code }: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot open the database that DATABASE_URL names: ${message || code}`);
+  });
   try {
+    const { rows } = await client.query<{ encoding: string }>(`select getdatabaseencoding() as encoding`);
+    const { encoding } = onlyRow(rows);
+    if (encoding !== 'UTF8')
+      throw new OperatorError(`The database’s encoding must be UTF8, and is ${encoding}.`);
     // Processes that start together take turns. The lock ends with the connection.
-    await migrator.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
-    await migrate(drizzle(migrator), MIGRATIONS);
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK]);
+    await migrate(drizzle(client), MIGRATIONS);
   } finally {
-    await migrator.end();
+    await client.end();
   }
+}
 
-  const pool = new pg.Pool({ ...connection, max: poolSize, idleTimeoutMillis: 60_000 });
-  // Without listeners, a database restart would end the process. Queries in flight still reject.
-  pool.on('connect', (client) => client.on('error', (err) => log.warn({ err }, 'database connection lost')));
+/** A lost connection neither ends the process nor keeps its place in the pool. Queries in flight still reject. */
+function surviveRestarts(pool: pg.Pool, log: FastifyBaseLogger): void {
+  const lent = new WeakSet<pg.PoolClient>();
+  pool.on('acquire', (client) => lent.add(client));
+  pool.on('release', (_error, client) => lent.delete(client));
   pool.on('error', () => undefined);
+  pool.on('connect', (client) =>
+    client.on('error', (err) => {
+      log.warn({ err }, 'database connection lost');
+      if (!lent.has(client)) return;
+      // Drizzle never gives back a connection whose `begin` failed, and may give back any other later.
+      client.release(err);
+      client.release = () => undefined;
+    }),
+  );
+}
+
+export async function openPostgres(url: string, poolSize: number, log: FastifyBaseLogger): Promise<Database> {
+  const connection = {
+    connectionString: url,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+  };
+  await prepare(connection);
+  const pool = new pg.Pool({
+    ...connection,
+    max: poolSize,
+    idleTimeoutMillis: 60_000,
+    // A host that vanishes in mid-order would otherwise keep its products locked for every other process.
+    onConnect: (client) => client.query(`set idle_in_transaction_session_timeout = '60s'`),
+  });
+  surviveRestarts(pool, log);
   return { db: drizzle(pool, NAMING), queueOptions: { ...connection, max: 3 }, close: () => pool.end() };
 }
 

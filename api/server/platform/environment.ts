@@ -39,6 +39,11 @@ export function optionalService<Schema extends z.ZodObject>(
   );
 }
 
+const addressOrRange = z.union(
+  [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected IP addresses or ranges, such as 127.0.0.1,10.0.0.0/8',
+);
+
 export const platformEnvironment = z.object({
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -49,7 +54,7 @@ export const platformEnvironment = z.object({
   SECRET_KEY: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().optional(),
-  TRUSTED_PROXIES: commaList.optional(),
+  TRUSTED_PROXIES: commaList.pipe(z.array(addressOrRange)).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info']).default('info'),
   CRASH_REPORT_DSN: z.url().optional(),
 });

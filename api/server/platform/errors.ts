@@ -16,12 +16,22 @@ function withoutQuery(error: unknown): Error & { code?: unknown } {
   return inner instanceof Error ? inner : new Error(String(inner));
 }
 
+/** Other systems' errors quote what they were sent: addresses, names, phones, tax IDs, codes and tokens. */
+function withoutPersonalData(message: string): string {
+  return message
+    .replace(/[^\s<"']+@[^\s>"']+/g, '[address]')
+    .replace(/[\w-]{40,}/g, '[token]')
+    .replace(/\d(?:[ ()-]{0,2}\d){5,}/g, '[number]')
+    .replace(/\p{sc=Cyrl}(?:[^a-z]*\p{sc=Cyrl})?/giu, '[text]');
+}
+
 export function describeForLog(error: unknown): { type: string; message: string; stack: string } {
-  const { name, message, stack = '', code } = withoutQuery(error);
+  const { name, message, stack = '', code, cause } = withoutQuery(error);
   const frames = stack.split('\n').filter((line) => /^\s+at /.test(line));
   return {
     type: typeof code === 'string' ? `${name} ${code}` : name,
-    message: message.replace(/[^\s<"']+@[^\s>"']+/g, '[address]'),
+    // Fetch says only that it failed, and its cause says why.
+    message: withoutPersonalData(cause instanceof Error ? `${message}: ${cause.message}` : message),
     stack: frames.join('\n'),
   };
 }
@@ -30,7 +40,11 @@ const MAX_REPORTED_FIELDS = 30;
 
 // SQLSTATE classes 08, 53 and 57, and the driver's own words for a lost or unobtainable connection.
 const LOST_DATABASE =
-  /^(08|53|57)\w{3} |^E(CONNREFUSED|CONNRESET|PIPE) |Connection terminated|not queryable|trying to connect/;
+  /^(08|53|57)\w{3} |^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|HOSTUNREACH|NOTFOUND|AI_AGAIN) |Connection terminated|not queryable|trying to connect/;
+
+export function shopUnavailable(): ApiError {
+  return new ApiError('unavailable', 'Магазин временно недоступен. Повторите через минуту');
+}
 
 /** What the caller is told. Null for a fault of ours, of which they learn nothing. */
 export function toRefusal(error: FastifyError): ApiError | null {
@@ -64,8 +78,5 @@ export function toRefusal(error: FastifyError): ApiError | null {
   if (/^(23503|23505|40P01) /.test(failure)) {
     return new ApiError('conflict', 'Данные только что изменились. Обновите экран и повторите');
   }
-  if (LOST_DATABASE.test(failure)) {
-    return new ApiError('unavailable', 'Магазин временно недоступен. Повторите через минуту');
-  }
-  return null;
+  return LOST_DATABASE.test(failure) ? shopUnavailable() : null;
 }

@@ -3,11 +3,14 @@ import { DONE } from '@/api/contract/common';
 import { fileRoutes } from '@/api/contract/files';
 import { settingsRoutes } from '@/api/contract/settings';
 import { shopRoutes } from '@/api/contract/shop';
+import { within } from './deadline';
+import { shopUnavailable } from './errors';
 import { openPhoto, toStoredJpeg } from './photo-decoding';
 import type { Platform } from './platform';
 import { managerChanges } from './tables';
 import { accountErased } from './topics';
 
+const HEALTH_WITHIN_MS = 3000;
 const UPLOADS_PER_USER = { name: 'uploads', max: 120, perMinutes: 60 };
 
 function servePhotos({ http, photos, limits, jobs }: Platform): void {
@@ -55,7 +58,7 @@ export function servePlatformRoutes(platform: Platform): void {
   const { http, db, config, demo, settings, jobs, limits } = platform;
 
   http.handle(shopRoutes.health, async () => {
-    await db.execute(sql`select 1`);
+    if (!(await within(HEALTH_WITHIN_MS, db.execute(sql`select 1`)))) throw shopUnavailable();
     return DONE;
   });
   http.handle(shopRoutes.getShop, async () => {

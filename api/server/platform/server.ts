@@ -19,6 +19,7 @@ import { describeForLog, toRefusal } from './errors';
 const MAX_JSON_BYTES = 1024 * 1024;
 // Long enough for a 20 MB photo on a weak mobile link.
 const REQUEST_TIMEOUT_MS = 180_000;
+const IDLE_SWEEP_MS = 100;
 
 function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, fields, details } =
@@ -37,6 +38,8 @@ export async function createServer(config: z.output<typeof platformEnvironment>)
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyWithError,
+    // A request that arrives on an open connection during shutdown is served, not refused in Fastify's words.
+    return503OnClosing: false,
   });
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler<z.ZodType>(
@@ -45,6 +48,11 @@ export async function createServer(config: z.output<typeof platformEnvironment>)
         JSON.stringify(schema.parse(data)),
   );
   server.setErrorHandler(replyWithError);
+  // A connection that was busy when shutdown began would otherwise hold it up for its whole keep-alive.
+  server.addHook('preClose', async () => {
+    const sweep = setInterval(() => server.server.closeIdleConnections(), IDLE_SWEEP_MS).unref();
+    server.server.once('close', () => clearInterval(sweep));
+  });
 
   await server.register(cookie);
   await server.register(multipart, { limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10 } });
