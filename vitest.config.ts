@@ -12,6 +12,7 @@ export default defineConfig({
     projects: [
       project('rules', ['{utils,api/contract}/**/*.test.ts']),
       project('server', ['api/server/**/*.test.ts', 'tests/api/**/*.test.ts']),
+      project('operations', ['tests/operations/**/*.test.ts'], 900_000),
       project('samples', ['tests/samples/**/*.test.ts'], 600_000),
     ],
   },

@@ -1,0 +1,71 @@
+import { execFile, spawn, type SpawnOptions } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { afterAll, vi } from 'vitest';
+
+/** Runs a program to its end. A failure rejects with `code`, `stdout` and `stderr`. */
+export const run = (file: string, args: string[], options = {}) =>
+  promisify(execFile)(file, args, { maxBuffer: 2 ** 26, encoding: 'utf8', ...options });
+
+/** Retries until `check` stops throwing. The limit is for a hang, and says nothing of speed. */
+export const eventually = <Result>(check: () => Result | Promise<Result>, timeout = 180_000) =>
+  vi.waitFor(check, { timeout, interval: 100 });
+
+const releases: (() => unknown)[] = [];
+
+/** Runs once the file's tests are over, the latest first. */
+export const atTheEnd = (release: () => unknown) => void releases.unshift(release);
+
+afterAll(async () => {
+  const failures = [];
+  for (const release of releases) await Promise.resolve(release()).catch((error) => failures.push(error));
+  if (failures.length > 0) throw new AggregateError(failures, 'Something was not cleaned up');
+});
+
+export function temporaryFolder(): string {
+  const folder = mkdtempSync(path.join(tmpdir(), 'jaw-shop-operations-'));
+  atTheEnd(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** A program that keeps running until it is stopped, or the file's tests end. */
+export function startProgram(file: string, args: string[], options: SpawnOptions) {
+  const child = spawn(file, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'], detached: true });
+  let output = '';
+  let hasEnded = false;
+  for (const stream of [child.stdout!, child.stderr!])
+    stream.setEncoding('utf8').on('data', (text) => (output += text));
+  child.on('error', (error) => (output += error.message));
+  const ended = new Promise<number | null>((resolve) => child.on('close', resolve)).finally(
+    () => (hasEnded = true),
+  );
+
+  /** Signals its whole group, as a terminal does. Gives the exit code. */
+  function stop(signal: NodeJS.Signals) {
+    if (child.pid && child.exitCode === null && child.signalCode === null) process.kill(-child.pid, signal);
+    return ended;
+  }
+  atTheEnd(() => stop('SIGKILL'));
+
+  return {
+    stop,
+    output: () => output,
+    /** Waits for `check` to pass, and fails with the program's output if it ends first. */
+    async until<Result>(check: () => Result | Promise<Result>): Promise<Result> {
+      const result = await eventually(() => (hasEnded ? undefined : check()));
+      if (hasEnded) throw new Error(`${file} ended:\n${output}`);
+      return result!;
+    },
+  };
+}
+
+/** Starts a `jaw-shop` command that serves, and waits for the address that it prints. */
+export async function startServer(file: string, args: string[], options: SpawnOptions) {
+  const program = startProgram(file, args, options);
+  const url = await program.until(
+    () => /(?:Listening on|shop is at) (http:\S+)\n/.exec(program.output())![1]!,
+  );
+  return { ...program, url };
+}
