@@ -54,7 +54,7 @@ function offer(settled: SettledChuck, before: Memory, shelf: Shelf): Answer {
   }
   const found = findFitting(shelf, chuck, wish);
   if (found.length === 0) {
-    const text = `Для ${nameOf(settled)} такого в каталоге нет, а похожее ставить нельзя. ${TO_MANAGER}`;
+    const text = `Для ${nameOf(settled)} такого сейчас нет, а похожее ставить нельзя. ${TO_MANAGER}`;
     return (
       askForBlank(settled, !before.asked || before.asked === 'model') ?? { text, needsManager: true, memory }
     );

@@ -48,7 +48,8 @@ function remember(request: Request, memory: Memory, { models }: Register): Memor
   const knownDiameter = model?.diameterMm ?? memory.measured?.diameterMm;
   const isOtherSize = Boolean(measured.diameterMm && knownDiameter && measured.diameterMm !== knownDiameter);
   const isOtherBrand = Boolean(brand && brand !== (model?.brand ?? memory.brand ?? brand));
-  const isAnew = namedId ? namedId !== memory.modelId : request.mayChangeChuck || isOtherSize || isOtherBrand;
+  const mayChange = request.topic === 'model_unknown' ? memory.asked !== 'model' : request.mayChangeChuck;
+  const isAnew = namedId ? namedId !== memory.modelId : mayChange || isOtherSize || isOtherBrand;
   const kept = isAnew ? {} : memory;
   return {
     wish: memory.wish,

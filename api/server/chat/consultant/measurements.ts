@@ -33,6 +33,10 @@ const SERRATIONS: [string, Serration][] = [
 
 const NUMBER = '(\\d{1,4}(?:\\.\\d+)?)(?: ?мм)?';
 
+const BARE_NUMBER = new RegExp(
+  `^(?:(?:там|ровно|вроде|получилось|намерил|ширина) )*${NUMBER}(?: шт\\S*| кулач\\S+)?\\.?$`,
+);
+
 /** Lower case, with one spelling for «1,5 х 60», «1.5*60» and «М12 на 30». */
 export function fold(text: string): string {
   return text
@@ -59,14 +63,8 @@ export function readNumbers(folded: string, asked: Memory['asked']): Numbers {
   }
   const ofInches = (inches: number): number => DIAMETER_OF_INCHES[inches] ?? Math.round(inches * MM_PER_INCH);
 
-  const bare = new RegExp(`^(?:\\p{L}{1,8} )?${NUMBER}\\.?$`, 'u').exec(folded)?.[1];
-  if (
-    bare &&
-    asked &&
-    asked !== 'model' &&
-    asked !== 'serration' &&
-    /^(\d|около|примерно|вроде)/.test(folded)
-  ) {
+  const bare = BARE_NUMBER.exec(folded)?.[1];
+  if (bare && asked && asked !== 'model' && asked !== 'serration') {
     return { measured: { [asked]: asked === 'bolt' ? `M${bare}` : Number(bare) }, rest: '' };
   }
 

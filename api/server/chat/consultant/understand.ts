@@ -17,7 +17,7 @@ function takeModels(
   text: string,
   { names }: Register,
 ): { modelIds: string[]; rest: string; isDenied: boolean } {
-  const words = text.split(/\s+/);
+  const words = text.replace(/[,;:!?()](?!\d)/g, '$& ').split(/\s+/);
   const modelIds: string[] = [];
   let isDenied = false;
   for (const model of names.find(text)) {
@@ -76,32 +76,27 @@ export function understand(message: string, memory: Memory, register: Register):
     (word) => !goodsWordOf(word) && ![FILLER, GREETING, THANKS, NEGATION].some((known) => known.test(word)),
   );
   const brands = register.names.brandsIn(words.join(' '));
-  const tradeSizeOf = (mm: number): number | undefined =>
-    (
-      register.models.find(({ diameterMm }) => diameterMm === mm) ??
-      register.models.find(({ bodyDiameterMm }) => bodyDiameterMm === mm)
-    )?.diameterMm;
-  const bareSize = others.find((word) => /^\d{3}$/.test(word) && tradeSizeOf(Number(word)));
+  const sizes = register.models.flatMap(({ diameterMm, bodyDiameterMm }) => [diameterMm, bodyDiameterMm]);
+  const bareSize = others.find((word) => sizes.includes(Number(word)));
   if (bareSize) measured.diameterMm ??= Number(bareSize);
-  const unknown = others.filter(
-    (word) => word !== bareSize && !/^\d$/.test(word) && register.names.brandsIn(word).length === 0,
-  );
+  const isOfBrand = (word: string): boolean =>
+    register.names.brandsIn(word).length > 0 ||
+    brands.some((brand) => brand.toLowerCase().split(' ').includes(word));
+  const unknown = others.filter((word) => word !== bareSize && !/^\d$/.test(word) && !isOfBrand(word));
+  const namesOtherChuck = vocabulary.OTHER_CHUCK.test(text);
   const namesLathe = unknown.some((word) => LATHE.test(word));
-  const codes = namesLathe
-    ? []
-    : unknown.filter(
-        (word) => /[a-z]|\d/.test(word) && !brands.some((brand) => brand.toLowerCase().includes(word)),
-      );
+  const codes = namesLathe ? [] : unknown.filter((word) => /[a-z]|\d/.test(word) && !/^\d\d$/.test(word));
   const guesses = codes.length > 0 ? register.names.search([...brands, ...codes].join(' ')) : [];
 
   function topicOf(): Request['topic'] {
     const isOddHeight = numbers.heightMm !== undefined && !wish?.subtypes[0]?.startsWith('tall');
     if (isLetter || isOddHeight || vocabulary.FOR_MANAGER.test(text)) return 'for_manager';
-    if (modelIds.length === 0 && vocabulary.MODEL_UNKNOWN.test(text)) return 'model_unknown';
+    if (modelIds.length === 0 && vocabulary.MODEL_UNKNOWN.test(text))
+      return memory.asked && memory.asked !== 'model' ? 'for_manager' : 'model_unknown';
     const saysOfChuck = modelIds.length + brands.length + codes.length + Object.keys(measured).length > 0;
-    if (wish || namesLathe || isDenied) return 'goods';
+    if (wish || namesLathe || isDenied || namesOtherChuck) return 'goods';
     if (unknown.length > codes.length) return 'unclear';
-    if (saysOfChuck || /подб|подобр|оснастк|патрон/.test(text)) return 'goods';
+    if (saysOfChuck || vocabulary.ABOUT_GOODS.test(text)) return 'goods';
     if (words.some((word) => THANKS.test(word))) return 'thanks';
     return words.length === 0 || words.some((word) => GREETING.test(word)) ? 'greeting' : 'unclear';
   }
@@ -114,6 +109,6 @@ export function understand(message: string, memory: Memory, register: Register):
     brands,
     measured,
     codes,
-    mayChangeChuck: isDenied || unknown.length > 0 || words.some((word) => vocabulary.OTHER_CHUCK.test(word)),
+    mayChangeChuck: isDenied || unknown.length > 0 || namesOtherChuck,
   };
 }
