@@ -22,7 +22,7 @@ export interface Edit {
   after: ProductValues;
 }
 
-const EDITORS_LOCK = 7_100_2676;
+const EDITORS_LOCK = 7_100_2690;
 const BATCH = 2000;
 
 /** Editors take turns, since each checks its articles, barcodes and listings against all the others. */

@@ -27,6 +27,7 @@ export class FileFault extends Error {
 const NO_HEADER = 'Не найдена строка заголовков: нужен столбец «Артикул» и рядом «Цена» или «Остаток»';
 // One more than a list may have, so that a longer one is noticed and not read to its end.
 const ROWS_READ = MAX_PRICE_LIST_ROWS + HEADER_ROWS + 1;
+const COLUMNS_READ = 200;
 
 // ZIP holds XLSX, and OLE holds XLS. 1C also saves XML and HTML under the name .xls.
 const WORKBOOK = /^(PK\x03\x04|\xd0\xcf\x11\xe0|(\xef\xbb\xbf)?\s*<)/;
@@ -52,7 +53,9 @@ function openWorkbook(bytes: Buffer): XLSX.WorkBook {
 function readWorkbook(bytes: Buffer): Grid {
   const { SheetNames, Sheets, Workbook } = openWorkbook(bytes);
   const lists = SheetNames.filter((_name, at) => !Workbook?.Sheets?.[at]?.Hidden).flatMap((name) => {
-    const rows = Array.from(Sheets[name]?.['!data'] ?? [], (row = []) => Array.from(row, cellOf));
+    const rows = Array.from(Sheets[name]?.['!data'] ?? [], (row = []) =>
+      Array.from(row.slice(0, COLUMNS_READ), cellOf),
+    );
     const header = findHeader(rows);
     return header ? { name, rows, header, isText: false } : [];
   });
@@ -71,7 +74,7 @@ function readText(bytes: Buffer): Grid {
     Papa.parse<string[]>(text, { delimiter, newline: '\n', preview });
   // Titles above the header and decimal commas mislead a guess by counting, so the header decides.
   for (const delimiter of [';', '\t', ',', '|']) {
-    const header = findHeader(split(delimiter, HEADER_ROWS).data);
+    const header = findHeader(split(delimiter, HEADER_ROWS).data.map((row) => row.slice(0, COLUMNS_READ)));
     if (!header) continue;
     const { data: rows, errors } = split(delimiter, ROWS_READ);
     if (!errors[0]) return { rows, header, isText: true };

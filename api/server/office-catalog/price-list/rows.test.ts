@@ -32,6 +32,7 @@ describe('a list as people save it reads as the clean one', () => {
     ['UTF-8', CSV],
     ['a BOM and CRLF', `\ufeff${CSV.replaceAll('\n', '\r\n')}`],
     ['windows-1251 with no-break spaces', inWindows1251(CSV.replaceAll(' ', '\u00a0'))],
+    ['invisible signs', CSV.replace('00123', '\u200b00123\ufeff')],
     ['tabs', CSV.replaceAll(';', '\t')],
     ['commas and English numbers', 'Артикул,Цена,Остаток\n00123,"1,234.50",12\nКС-200,980.00,1500'],
     [
@@ -87,6 +88,7 @@ describe('what is ambiguous names its row and cause', () => {
     ['Артикул;Цена без НДС\nA;100', 1, 'цена без НДС'],
     ['Артикул;Цена;Валюта\nA;100;RUB\nB;100;USD', 3, 'нужны цены в рублях'],
     ['Артикул;Цена;Штрихкод\nA;100;4,6E+12', 2, '«4,6E+12». Excel сократил число'],
+    ['Артикул;Цена\nA;1,23E+05', 2, 'Excel сократил число'],
     ['Артикул;Цена\nA;1,234', 2, 'тысячи это или дробь'],
     ['Артикул;Остаток\nA;5\nB;1,000', 3, 'тысячи это или дробь'],
     ['Артикул;Цена\nA;10,5055', 2, 'доли копейки'],

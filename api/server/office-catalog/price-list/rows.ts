@@ -21,18 +21,23 @@ export interface PriceList {
 }
 
 const TOTAL = /^(итого|всего|общий итог|total)([\s:,]|$)/i;
-const ROUNDED_BY_EXCEL = /\d([.,]\d+)?[eе]\+\d/i;
+const ROUNDED_BY_EXCEL = /(^|[;,] )\d([.,]\d+)?[eе]\+\d+($|[;,])/i;
 const ROUBLES = /^(rub|rur|руб|₽|643|$)/i;
 const EXACT_DIGITS = 1e15;
 
-const textOf = (cell: Cell): string => String(cell ?? '').trim();
+// Text that is copied from a web page brings signs that no one can see.
+const INVISIBLE = /[\u00ad\u200b-\u200f\u2060\ufeff\0]/g;
+
+const textOf = (cell: Cell): string =>
+  String(cell ?? '')
+    .replace(INVISIBLE, '')
+    .trim();
 
 function readCell(key: ProductKey, cell: Cell): Reading {
   const field = PRODUCT_FIELDS[key];
-  const isCode = key === 'sku' || key === 'barcodes';
   if (cell instanceof Date)
     return { fault: 'Excel превратил значение в дату. Задайте столбцу текстовый формат' };
-  if (isCode && (typeof cell === 'number' ? cell >= EXACT_DIGITS : ROUNDED_BY_EXCEL.test(textOf(cell)))) {
+  if (typeof cell === 'number' ? cell >= EXACT_DIGITS : ROUNDED_BY_EXCEL.test(textOf(cell))) {
     return {
       fault: 'Excel сократил число, и цифры потеряны. Задайте столбцу текстовый формат и введите его заново',
     };
