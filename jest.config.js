@@ -7,7 +7,7 @@ export default {
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(.*react-native|@?expo|standard-navigation|@shopify/flash-list))',
+    '/node_modules/(?!(.*react-native|@?expo|standard-navigation|@rn-primitives|@sentry|@shopify/flash-list))',
   ],
   testTimeout: 60_000,
 };

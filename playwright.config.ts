@@ -10,6 +10,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
+    // Only the offline tests need it, and each new browser would fetch the whole website.
+    serviceWorkers: 'block',
     locale: 'ru-RU',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',

@@ -5,7 +5,9 @@ import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
 import type { Route, RouteInput, RouteOutput } from '@/api/contract/route';
 import { DAY_MS } from '@/utils/moscow-time';
-import { call, useSession } from './session';
+import { APP_VERSION } from './app-version';
+import { call, onSignOut, useSession } from './session';
+import { serializeWhatFits } from './stored-queries';
 import { useIsOnline, type CallInput } from './transport';
 
 const KEPT_MS = 7 * DAY_MS;
@@ -19,7 +21,13 @@ export const queryClient = new QueryClient({
 });
 
 export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage, key: 'queries' }),
+  persister: createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'queries',
+    serialize: serializeWhatFits,
+  }),
+  // Another version's replies may have another shape.
+  buster: APP_VERSION,
   maxAge: KEPT_MS,
   dehydrateOptions: {
     shouldDehydrateQuery: ({ meta, state }) => meta?.offline === true && state.data !== undefined,
@@ -36,10 +44,11 @@ export function distrustRestored(): void {
 /** Query options that keep the reply on the device, to be read with no network. */
 export const KEPT_OFFLINE = { meta: { offline: true }, gcTime: KEPT_MS };
 
-useSession.subscribe(({ account }, { account: before }) => {
-  if (!before || before.id === account?.id) return;
-  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[2] === before.id });
+onSignOut(() => {
+  queryClient.removeQueries({ predicate: ({ queryKey }) => Boolean(queryKey[2]) });
   queryClient.getMutationCache().clear();
+  // The next write may be a second away.
+  void persistOptions.persister.removeClient();
 });
 
 useIsOnline.subscribe((isOnline) => {

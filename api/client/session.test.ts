@@ -93,7 +93,7 @@ describe('the session', () => {
 
     useSession.setState({ isReady: false, account: null });
     await restoreSession();
-    expect(useSession.getState()).toEqual({ isReady: true, account });
+    expect(useSession.getState()).toEqual({ isReady: true, isLocked: false, account });
     expect(await tokenStore.read()).toBe('refresh-1');
   });
 

@@ -5,6 +5,19 @@ import { route } from './route';
 export const identityProvider = z.enum(['yandex', 'google']);
 export type IdentityProvider = z.infer<typeof identityProvider>;
 
+export const PROVIDER_TITLES: Record<IdentityProvider, string> = { yandex: 'Яндекс ID', google: 'Google' };
+
+/** Where a provider sends the buyer back: below the website's root, or after the app's scheme. */
+export const PROVIDER_RETURN_PATH = 'signed-in';
+
+const providerSettings = z.object({
+  provider: identityProvider,
+  clientId: z.string(),
+  authorizationEndpoint: z.url(),
+  tokenEndpoint: z.url(),
+});
+export type ProviderSettings = z.infer<typeof providerSettings>;
+
 export const account = z.object({
   id,
   email: z.string(),
@@ -71,14 +84,7 @@ export const accountRoutes = {
     summary: 'The identity providers that are configured',
     access: 'public',
     query: z.object({ platform: z.enum(['web', 'ios', 'android']).default('web') }),
-    response: listOf(
-      z.object({
-        provider: identityProvider,
-        clientId: z.string(),
-        authorizationEndpoint: z.url(),
-        tokenEndpoint: z.url(),
-      }),
-    ),
+    response: listOf(providerSettings),
   }),
   signInWithProvider: route({
     method: 'POST',

@@ -1,20 +1,21 @@
 import { useMutation } from '@tanstack/react-query';
-import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { APP_VERSION } from '@/api/client/app-version';
 import { eraseAccount, signOut, useSession } from '@/api/client/session';
 import { useShop } from '@/api/client/shop';
 import { NotificationSettings } from '../notifications/NotificationSettings';
 import { PointsRow } from '../points/PointsRow';
 import { Button, confirm, ErrorNotice, List, ListRow, Screen, Stack, Text } from '../ui';
+import { BiometricSwitch } from './Biometrics';
 import { LegalLinks } from './LegalScreen';
 import { RequireAccount } from './RequireAccount';
 
 const ERASURE = {
   title: 'Удалить аккаунт?',
   message:
-    'Реквизиты, корзина, переписка, снимки и баллы будут стёрты навсегда. Заказы останутся у продавца как бухгалтерские записи, без связи с вами.',
+    'Реквизиты, патроны, переписка, корзина, снимки и баллы будут стёрты навсегда. Заказы останутся у продавца как бухгалтерские записи, без связи с вами.',
   confirmLabel: 'Удалить навсегда',
   danger: true,
 };
@@ -40,6 +41,7 @@ export function ProfileScreen(): ReactNode {
           {isDemo && <ListRow icon="mail" title="Почта демо" onPress={() => router.push('/mailbox')} />}
         </List>
         <NotificationSettings />
+        <BiometricSwitch />
         <LegalLinks />
         <Stack>
           <ErrorNotice error={leave.error ?? erase.error} />
@@ -57,7 +59,7 @@ export function ProfileScreen(): ReactNode {
             onPress={async () => (await confirm(ERASURE)) && erase.mutate()}
           />
           <Text variant="caption" color="muted" align="center">
-            Версия {Constants.expoConfig?.version}
+            Версия {APP_VERSION}
           </Text>
         </Stack>
       </Screen>

@@ -4,9 +4,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useRouteMutation, useRouteQuery } from '@/api/client/queries';
-import { signIn } from '@/api/client/session';
+import { signIn, type IdentityToLink } from '@/api/client/session';
 import { useShop } from '@/api/client/shop';
-import { accountRoutes, codeRequest } from '@/api/contract/accounts';
+import { accountRoutes, codeRequest, PROVIDER_TITLES } from '@/api/contract/accounts';
 import { demoRoutes } from '@/api/contract/shop';
 import {
   Button,
@@ -21,12 +21,25 @@ import {
   Text,
   toast,
 } from '../ui';
+import { offerBiometrics } from './Biometrics';
 import { LegalLinks } from './LegalScreen';
+import { ProviderButtons } from './ProviderButtons';
 
 const codeForm = accountRoutes.verifyCode.body.pick({ code: true });
 
-function EmailStep({ email, onSent }: { email: string; onSent(email: string): void }): ReactNode {
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(codeRequest), defaultValues: { email } });
+interface EmailStepProps {
+  email: string;
+  identity?: IdentityToLink;
+  onIdentity(identity: IdentityToLink | undefined): void;
+  onSent(email: string): void;
+  onSignedIn(): void;
+}
+
+function EmailStep({ email, identity, onIdentity, onSent, onSignedIn }: EmailStepProps): ReactNode {
+  const { control, handleSubmit, trigger, setValue } = useForm({
+    resolver: zodResolver(codeRequest),
+    defaultValues: { email },
+  });
   const consent = useController({ control, name: 'consent' });
   const request = useRouteMutation(accountRoutes.requestCode);
   const submit = handleSubmit((body) => request.mutate({ body }, { onSuccess: () => onSent(body.email) }));
@@ -35,9 +48,18 @@ function EmailStep({ email, onSent }: { email: string; onSent(email: string): vo
       title="Вход"
       footer={<Button label="Получить код" loading={request.isPending} onPress={submit} />}
     >
-      <Text color="muted">
-        Пришлём код на почту. Корзина, заказы и реквизиты одни и те же в приложении и на сайте.
-      </Text>
+      {identity ? (
+        <Notice
+          title="Подтвердите почту"
+          message={`Один раз введите код из письма, и дальше ${PROVIDER_TITLES[identity.provider]} будет открывать этот аккаунт.`}
+        >
+          <Button variant="link" label="Войти без привязки" onPress={() => onIdentity(undefined)} />
+        </Notice>
+      ) : (
+        <Text color="muted">
+          Пришлём код на почту. Корзина, заказы и реквизиты одни и те же в приложении и на сайте.
+        </Text>
+      )}
       <FormField
         control={control}
         name="email"
@@ -57,6 +79,16 @@ function EmailStep({ email, onSent }: { email: string; onSent(email: string): vo
         <FieldError message={consent.fieldState.error?.message} />
       </Stack>
       <ErrorNotice error={request.error} />
+      {!identity && (
+        <ProviderButtons
+          checkConsent={() => trigger('consent')}
+          onSignedIn={onSignedIn}
+          onCodeRequired={(toLink) => {
+            if (toLink.email) setValue('email', toLink.email);
+            onIdentity(toLink);
+          }}
+        />
+      )}
       <LegalLinks />
     </Screen>
   );
@@ -77,15 +109,20 @@ function DemoCode({ email }: { email: string }): ReactNode {
   );
 }
 
-function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail(): void }): ReactNode {
-  const { next } = useLocalSearchParams<{ next?: string }>();
+interface CodeStepProps {
+  email: string;
+  linkTicket?: string;
+  onChangeEmail(): void;
+  onSignedIn(): void;
+}
+
+function CodeStep({ email, linkTicket, onChangeEmail, onSignedIn }: CodeStepProps): ReactNode {
   const { control, handleSubmit } = useForm({ resolver: zodResolver(codeForm), defaultValues: { code: '' } });
   const isDemo = Boolean(useShop().data?.demo);
   const resend = useRouteMutation(accountRoutes.requestCode);
   const verify = useMutation({
-    mutationFn: (code: string) => signIn(email, code),
-    // Only a screen of our own may come next.
-    onSuccess: () => (next && /^\/\w/.test(next) ? router.dismissTo(next) : goBack()),
+    mutationFn: (code: string) => signIn(email, code, linkTicket),
+    onSuccess: onSignedIn,
   });
   const submit = handleSubmit(({ code }) => verify.mutate(code));
   const sendAgain = (): void =>
@@ -113,10 +150,30 @@ function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmail(): vo
 }
 
 export function SignInScreen(): ReactNode {
+  const { next } = useLocalSearchParams<{ next?: string }>();
   const [{ email, isSent }, setStep] = useState({ email: '', isSent: false });
+  const [identity, setIdentity] = useState<IdentityToLink>();
+
+  function leave(): void {
+    // Only a screen of our own may come next.
+    if (next && /^\/\w/.test(next)) router.dismissTo(next);
+    else goBack();
+    void offerBiometrics();
+  }
   return isSent ? (
-    <CodeStep email={email} onChangeEmail={() => setStep({ email, isSent: false })} />
+    <CodeStep
+      email={email}
+      linkTicket={identity?.linkTicket}
+      onChangeEmail={() => setStep({ email, isSent: false })}
+      onSignedIn={leave}
+    />
   ) : (
-    <EmailStep email={email} onSent={(to) => setStep({ email: to, isSent: true })} />
+    <EmailStep
+      email={email}
+      identity={identity}
+      onIdentity={setIdentity}
+      onSent={(to) => setStep({ email: to, isSent: true })}
+      onSignedIn={leave}
+    />
   );
 }

@@ -6,9 +6,12 @@ import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { distrustRestored, persistOptions, queryClient } from '@/api/client/queries';
+import { useCrashReports } from '@/api/client/crash-reports';
+import { keepShellOffline } from '@/api/client/offline-shell';
 import { restoreSession, useSession } from '@/api/client/session';
 import { useConnectionWatch, useShop } from '@/api/client/shop';
 import { useIsOnline } from '@/api/client/transport';
+import { BiometricGate } from '../account/Biometrics';
 import { CartNoticeWatch } from '../cart/CartNotices';
 import { InboxOnly } from '../chat/InboxOnly';
 import { NotificationWatch } from '../notifications/NotificationWatch';
@@ -26,6 +29,7 @@ function StatusStrips(): ReactNode {
   const isOnline = useIsOnline();
   const shop = useShop().data;
   useConnectionWatch();
+  useCrashReports();
   return (
     <View style={{ backgroundColor: chrome, paddingTop: useSafeAreaInsets().top }}>
       {shop?.demo && (
@@ -52,6 +56,7 @@ export function AppFrame(): ReactNode {
   const isReady = useSession((session) => session.isReady);
   const { background } = useColors();
   useEffect(() => void restoreSession(), []);
+  useEffect(keepShellOffline, []);
 
   return (
     <PersistQueryClientProvider
@@ -69,6 +74,7 @@ export function AppFrame(): ReactNode {
             <Overlays />
             <NotificationWatch />
             <InboxOnly />
+            <BiometricGate />
           </>
         )}
       </View>

@@ -1,5 +1,6 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { reportCrash } from '@/api/client/crash-reports';
 import { EmptyState, Screen, Stack, useColors } from '../ui';
 
 export function NotFoundScreen(): ReactNode {
@@ -11,7 +12,8 @@ export function NotFoundScreen(): ReactNode {
   );
 }
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
+  useEffect(() => reportCrash(error), [error]);
   return (
     <Stack grow justify="center" style={{ backgroundColor: useColors().background }}>
       <EmptyState

@@ -16,6 +16,7 @@ import camera from 'lucide-react-native/icons/camera';
 import barcode from 'lucide-react-native/icons/scan-barcode';
 import gallery from 'lucide-react-native/icons/image';
 import torch from 'lucide-react-native/icons/flashlight';
+import fingerprint from 'lucide-react-native/icons/fingerprint-pattern';
 import heart from 'lucide-react-native/icons/heart';
 import star from 'lucide-react-native/icons/star';
 import trash from 'lucide-react-native/icons/trash';
@@ -62,6 +63,7 @@ const ICONS = {
   barcode,
   gallery,
   torch,
+  fingerprint,
   heart,
   star,
   trash,

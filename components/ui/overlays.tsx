@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -6,6 +6,7 @@ import { Button, IconButton } from './buttons';
 import { Divider, Row, Stack } from './layout';
 import { Text } from './Text';
 import { size, space, useColors, useIsWide } from './theme';
+import { CurrentToast, ToastHost } from './toasts';
 
 interface SheetProps {
   title: string;
@@ -43,14 +44,10 @@ export function Sheet({ title, visible, onClose, footer, children }: SheetProps)
             </Stack>
           )}
         </View>
+        <ToastHost />
       </KeyboardAvoidingView>
     </Modal>
   );
-}
-
-interface Toast {
-  message: string;
-  action?: { label: string; onPress(): void };
 }
 
 interface Question {
@@ -61,13 +58,7 @@ interface Question {
   danger?: boolean;
 }
 
-const useToast = create<Toast | null>(() => null);
 const useQuestion = create<(Question & { answer(yes: boolean): void }) | null>(() => null);
-const TOAST_MS = 4000;
-
-export function toast(message: string, action?: Toast['action']): void {
-  useToast.setState({ message, action }, true);
-}
 
 export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
@@ -79,39 +70,13 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-const hideToast = (): void => useToast.setState(null, true);
-
 /** Shows what `toast` and `confirm` ask for. The app has one, at its root. */
 export function Overlays(): ReactNode {
-  const [shown, question] = [useToast(), useQuestion()];
-  const { chrome, chromeLine } = useColors();
-  const { top } = useSafeAreaInsets();
-  useEffect(() => {
-    const timer = shown && setTimeout(hideToast, TOAST_MS);
-    return () => clearTimeout(timer ?? undefined);
-  }, [shown]);
-
+  const question = useQuestion();
   return (
     <>
-      <View role="status" aria-live="polite" style={[styles.toasts, { top: top + space.xs }]}>
-        {shown && (
-          <Row style={[styles.toast, { backgroundColor: chrome, borderColor: chromeLine }]}>
-            <Text variant="small" color="onChrome" grow>
-              {shown.message}
-            </Text>
-            {shown.action && (
-              <Button
-                variant="onChrome"
-                label={shown.action.label}
-                onPress={() => {
-                  hideToast();
-                  shown.action?.onPress();
-                }}
-              />
-            )}
-          </Row>
-        )}
-      </View>
+      <ToastHost />
+      <CurrentToast />
       {question && (
         <Sheet visible title={question.title} onClose={() => question.answer(false)}>
           <Text>{question.message}</Text>
@@ -137,23 +102,6 @@ const styles = StyleSheet.create({
     maxWidth: size.column,
     maxHeight: '90%',
     alignSelf: 'center',
-    borderRadius: size.radius,
-  },
-  // Over the title and clear of the back button, so that it never hides a screen's main action.
-  toasts: {
-    position: 'absolute',
-    left: size.target,
-    right: space.sm,
-    alignItems: 'flex-end',
-    pointerEvents: 'box-none',
-  },
-  toast: {
-    width: '100%',
-    maxWidth: size.column / 1.5,
-    minHeight: size.target,
-    padding: space.sm,
-    paddingLeft: space.lg,
-    borderWidth: size.line,
     borderRadius: size.radius,
   },
 });

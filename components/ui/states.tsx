@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { messageOf } from '@/api/client/transport';
+import { messageOf, NoAnswerError } from '@/api/client/transport';
 import { Button, type ButtonProps } from './buttons';
 import { Icon, type IconName } from './Icon';
 import { Card, Row, Stack } from './layout';
@@ -110,14 +110,28 @@ interface QueryStateProps<Data> {
 
 /** Shows data as soon as there is any, also when reading it again has failed. */
 export function QueryState<Data>({ query, children }: QueryStateProps<Data>): ReactNode {
-  if (query.data !== undefined) return children(query.data);
+  const retry = {
+    label: 'Повторить',
+    variant: 'secondary',
+    icon: 'retry',
+    onPress: () => query.refetch(),
+  } as const;
+  if (query.data !== undefined) {
+    // A lost connection has its own bar, and ends in a new reading by itself.
+    const isLate = query.error instanceof NoAnswerError && query.error.timedOut;
+    return (
+      <>
+        {isLate && (
+          <Notice tone="warning" message="Сервер не ответил за 10 секунд. Данные могли устареть.">
+            <Button {...retry} loading={query.isFetching} />
+          </Notice>
+        )}
+        {children(query.data)}
+      </>
+    );
+  }
   if (!query.error || query.isFetching) return <Loading />;
   return (
-    <EmptyState
-      icon="warning"
-      title="Не удалось загрузить"
-      message={messageOf(query.error)}
-      action={{ label: 'Повторить', variant: 'secondary', icon: 'retry', onPress: () => query.refetch() }}
-    />
+    <EmptyState icon="warning" title="Не удалось загрузить" message={messageOf(query.error)} action={retry} />
   );
 }
