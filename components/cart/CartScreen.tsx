@@ -26,6 +26,7 @@ import { LineStepper } from './AddToCart';
 import { CartNotices } from './CartNotices';
 import { LineFit } from './LineFit';
 import { PointsField } from './PointsField';
+import { ReorderNotice } from './ReorderNotice';
 import { SetCheck } from './SetCheck';
 import { Total } from './Total';
 
@@ -86,6 +87,7 @@ export default function CartScreen(): ReactNode {
   return (
     <Screen title="Корзина" footer={footer}>
       <CartNotices />
+      <ReorderNotice />
       <SetCheck lines={cart.data?.lines ?? []} />
       <QueryState query={cart}>
         {({ lines }) =>

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useRouteQuery } from '@/api/client/queries';
+import { useSavedChucks } from '@/api/client/tooling';
 import { chuckRoutes } from '@/api/contract/chucks';
-import { toolingRoutes } from '@/api/contract/tooling';
-import type { ChuckRef } from '@/utils/fit/chuck';
+import { chuckKey, type ChuckRef } from '@/utils/fit/chuck';
 import { formatDiameter } from '@/utils/format';
 import {
   Button,
@@ -30,7 +30,7 @@ function ChuckSearch({ onPick }: { onPick(chuck: ChuckRef): void }): ReactNode {
     { query: { q, limit: 40 } },
     { keepPrevious: true },
   );
-  const saved = useRouteQuery(toolingRoutes.listChucks, {}, { offline: true }).data?.items ?? [];
+  const saved = useSavedChucks().data?.items.filter(({ chuck }) => chuckKey(chuck)) ?? [];
   return (
     <>
       {saved.length > 0 && (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useRouteQuery } from '@/api/client/queries';
+import { useSavedChucks } from '@/api/client/tooling';
 import { pointsRoutes } from '@/api/contract/points';
 import { TYPE_TITLES } from '@/api/contract/product-titles';
 import type { ProductType } from '@/api/contract/products';
@@ -8,6 +9,7 @@ import { formatCount } from '@/utils/format';
 import { MAX_POINTS_PERCENT, tierFor } from '@/utils/points';
 import { SEARCH_FIELD } from '../catalog/wording';
 import { ProductDrawing } from '../drawings/ProductDrawing';
+import { ChuckCard } from '../tooling/ChuckCard';
 import {
   Button,
   Card,
@@ -75,6 +77,16 @@ function Balance(): ReactNode {
   );
 }
 
+function PrimaryChuck(): ReactNode {
+  const primary = useSavedChucks().data?.items.find(({ isPrimary }) => isPrimary);
+  if (!primary) return null;
+  return (
+    <Section title="Основной патрон">
+      <ChuckCard saved={primary} mark={<Icon name="star" color="accentText" filled />} />
+    </Section>
+  );
+}
+
 export function HomeScreen(): ReactNode {
   const [q, setQ] = useState('');
   const banner = (
@@ -109,11 +121,19 @@ export function HomeScreen(): ReactNode {
           label="По замерам"
           onPress={() => router.push('/chuck/measure')}
         />
+        <Button
+          grow
+          variant="onChrome"
+          icon="barcode"
+          label="Сканировать штрихкод"
+          onPress={() => router.push('/scan/barcode')}
+        />
       </Row>
     </>
   );
   return (
     <Screen title="Кулачки для токарных патронов" banner={banner}>
+      <PrimaryChuck />
       <List>
         <ListRow
           icon="wrench"
@@ -122,6 +142,7 @@ export function HomeScreen(): ReactNode {
           onPress={() => router.push('/tooling')}
         />
       </List>
+      <Balance />
       {SECTIONS.map(({ title, rows }) => (
         <Section key={title} title={title}>
           {rows.map((types) => (
@@ -133,7 +154,6 @@ export function HomeScreen(): ReactNode {
           ))}
         </Section>
       ))}
-      <Balance />
     </Screen>
   );
 }

@@ -94,7 +94,7 @@ export function ChuckJaws({
     />
   );
   return (
-    <Screen title="Ваш патрон" actions={<SaveChuck chuck={chuck} />} footer={footer}>
+    <Screen title="Ваш патрон" actions={<SaveChuck chuck={chuck} photoId={photo?.id} />} footer={footer}>
       <QueryState query={facts}>
         {(known) => (
           <>

@@ -8,6 +8,7 @@ import {
   type PlateCorrection,
   type PlateScanResult,
 } from '@/api/contract/plates';
+import { addChuck } from '@/components/tooling/chuck-draft';
 import { Button, ErrorNotice, Notice, Section, Stack, TextField } from '@/components/ui';
 import { parseDecimal } from '@/utils/format';
 import { ModelList, OtherWays } from './ModelList';
@@ -49,6 +50,7 @@ export function UnsureReading({ scan, onChosen }: Props): ReactNode {
       return fitting;
     },
   });
+  const photo = { id: scan.photoId, url: scan.photoUrl };
   const candidates = search.data ?? scan.candidates;
 
   return (
@@ -90,9 +92,15 @@ export function UnsureReading({ scan, onChosen }: Props): ReactNode {
         <Notice
           title="Такой модели в нашем справочнике нет"
           message="Проверьте написание и диаметр или измерьте крепление кулачка."
-        />
+        >
+          <Button
+            variant="link"
+            label="Сохранить как мой патрон"
+            onPress={() => addChuck({ brand, model, diameterMm: diameter, photo })}
+          />
+        </Notice>
       )}
-      <OtherWays about={`${brand} ${model}`} photo={{ id: scan.photoId, url: scan.photoUrl }} />
+      <OtherWays about={`${brand} ${model}`} photo={photo} />
     </>
   );
 }

@@ -1,49 +1,16 @@
 import { router } from 'expo-router';
-import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { Linking, Platform, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useIsOnline } from '@/api/client/transport';
-import {
-  Button,
-  Card,
-  IconButton,
-  Notice,
-  Row,
-  Screen,
-  size,
-  Stack,
-  Text,
-  toast,
-  useColors,
-} from '@/components/ui';
+import { Button, Card, Row, Screen, size, Stack, Text, toast, useColors } from '@/components/ui';
 import { Camera } from './camera/Camera';
+import { NoCamera, useCameraControls } from './camera/controls';
 import { pickFromGallery } from './camera/photo';
-import type { CameraHandle, CameraStatus } from './camera/types';
-
-function NoCamera({ status }: { status: CameraStatus }): ReactNode {
-  if (status === 'missing')
-    return <Notice tone="warning" title="Камера недоступна" message="Выберите фото патрона из галереи." />;
-  const where = Platform.OS === 'web' ? 'в настройках сайта (значок слева от адреса)' : 'в настройках';
-  return (
-    <Notice
-      tone="warning"
-      title="Нет доступа к камере"
-      message={`Разрешите камеру ${where} или выберите фото из галереи.`}
-    >
-      {Platform.OS !== 'web' && (
-        <Button variant="secondary" label="Открыть настройки" onPress={Linking.openSettings} />
-      )}
-    </Notice>
-  );
-}
+import type { CameraHandle } from './camera/types';
 
 export function Viewfinder({ onPhoto }: { onPhoto(uri: string): void }): ReactNode {
   const camera = useRef<CameraHandle>(null);
-  const [{ status, hasTorch }, setCamera] = useState({ status: 'starting' as CameraStatus, hasTorch: false });
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  const onStatus = useCallback(
-    (next: CameraStatus, torch: boolean) => setCamera({ status: next, hasTorch: torch }),
-    [],
-  );
+  const { status, isUnavailable, torchButton, cameraProps } = useCameraControls();
   const isOnline = useIsOnline();
   const { chrome, accent } = useColors();
 
@@ -81,25 +48,16 @@ export function Viewfinder({ onPhoto }: { onPhoto(uri: string): void }): ReactNo
       </Row>
     </>
   );
-  const torch = hasTorch && (
-    <IconButton
-      icon="torch"
-      color="onChrome"
-      filled={isTorchOn}
-      label={isTorchOn ? 'Выключить фонарь' : 'Включить фонарь'}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
   return (
-    <Screen title="Фото патрона" scroll={false} actions={torch} footer={footer}>
+    <Screen title="Фото патрона" scroll={false} actions={torchButton} footer={footer}>
       <Stack grow padding="lg" style={{ backgroundColor: chrome }}>
-        <Camera ref={camera} isTorchOn={isTorchOn} onStatus={onStatus} />
+        <Camera ref={camera} {...cameraProps} />
         <Card padding="md" gap="none">
           <Text variant="strong">Остановите шпиндель</Text>
           <Text variant="small">Снимите маркировку крупно или весь торец патрона.</Text>
         </Card>
-        {status === 'denied' || status === 'missing' ? (
-          <NoCamera status={status} />
+        {isUnavailable ? (
+          <NoCamera status={status} otherWay="выберите фото из галереи" />
         ) : (
           <View style={[styles.frame, { borderColor: accent }]} />
         )}

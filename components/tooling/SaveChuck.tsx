@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useRouteMutation, useRouteQuery } from '@/api/client/queries';
+import { useRouteMutation } from '@/api/client/queries';
+import { useSavedChucks } from '@/api/client/tooling';
 import { messageOf } from '@/api/client/transport';
 import { toolingRoutes } from '@/api/contract/tooling';
 import { Button, toast } from '@/components/ui';
 import { chuckKey, type ChuckRef } from '@/utils/fit/chuck';
 
 /** For a screen's header. A guest, who has nowhere to save a chuck, sees nothing. */
-export function SaveChuck({ chuck }: { chuck: ChuckRef }): ReactNode {
-  const saved = useRouteQuery(toolingRoutes.listChucks, {}, { offline: true }).data?.items;
+export function SaveChuck({ chuck, photoId }: { chuck: ChuckRef; photoId?: string }): ReactNode {
+  const saved = useSavedChucks().data?.items;
   const save = useRouteMutation(toolingRoutes.saveChuck, [toolingRoutes.listChucks]);
   if (!saved) return null;
   if (saved.some((one) => chuckKey(one.chuck) === chuckKey(chuck))) {
@@ -22,7 +23,9 @@ export function SaveChuck({ chuck }: { chuck: ChuckRef }): ReactNode {
       label="Сохранить"
       spokenLabel="Сохранить как мой патрон"
       loading={save.isPending}
-      onPress={() => save.mutate({ body: { chuck } }, { onError: (error) => toast(messageOf(error)) })}
+      onPress={() =>
+        save.mutate({ body: { chuck, photoId } }, { onError: (error) => toast(messageOf(error)) })
+      }
     />
   );
 }

@@ -31,11 +31,11 @@ export function FieldError({ message }: { message?: string }): ReactNode {
   ) : null;
 }
 
-export function TextField({ label, hint, error, ...input }: FieldProps): ReactNode {
+export function TextField({ label, hint, error, style, ...input }: FieldProps): ReactNode {
   return (
     <Stack gap="xs">
       <Text variant="smallStrong">{label}</Text>
-      <Input aria-label={label} style={useFrame(!!error)} {...input} />
+      <Input aria-label={label} style={[useFrame(!!error), style]} {...input} />
       <FieldError message={error} />
       {!error && !!hint && (
         <Text variant="small" color="muted">

@@ -7,13 +7,28 @@ import {
   useCameraPermission,
   usePhotoOutput,
 } from 'react-native-vision-camera';
+import {
+  useBarcodeScannerOutput,
+  type TargetBarcodeFormat,
+} from 'react-native-vision-camera-barcode-scanner';
 import type { CameraProps } from './types';
 
-export function Camera({ ref, isTorchOn, onStatus }: CameraProps): ReactNode {
+const FORMATS: TargetBarcodeFormat[] = ['ean-13', 'ean-8', 'upc-a', 'code-128', 'qr-code', 'data-matrix'];
+
+export function Camera({ ref, isTorchOn, onStatus, onCode }: CameraProps): ReactNode {
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const device = useCameraDevice('back');
   const photo = usePhotoOutput({ containerFormat: 'jpeg' });
-  const outputs = useMemo(() => [photo], [photo]);
+  const codes = useBarcodeScannerOutput({
+    barcodeFormats: FORMATS,
+    onBarcodeScanned(barcodes) {
+      for (const { rawValue } of barcodes) if (rawValue) onCode?.(rawValue, performance.now());
+    },
+    // One frame that could not be read: the next is on its way.
+    onError: () => undefined,
+  });
+  const output = onCode ? codes : photo;
+  const outputs = useMemo(() => [output], [output]);
   const isActive = useIsFocused();
   const hasTorch = device?.hasTorch ?? false;
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactNode } from 'react';
 import { PLATE_PHOTO_SIDE_PX } from '@/api/contract/plates';
 import type { CameraProps } from './types';
 
@@ -18,7 +18,7 @@ function frameOf(video: HTMLVideoElement): string {
   return canvas.toDataURL('image/jpeg', 0.95);
 }
 
-export function Camera({ ref, isTorchOn, onStatus }: CameraProps): ReactNode {
+export function Camera({ ref, isTorchOn, onStatus, onCode }: CameraProps): ReactNode {
   const video = useRef<HTMLVideoElement>(null);
   const track = useRef<MediaStreamTrack>(undefined);
   const isFocused = useIsFocused();
@@ -37,6 +37,17 @@ export function Camera({ ref, isTorchOn, onStatus }: CameraProps): ReactNode {
     );
     return () => void opening.then(stop, () => undefined);
   }, [isFocused, onStatus]);
+  const readsCodes = onCode !== undefined && isFocused;
+  const report = useEffectEvent((code: string, atMs: number) => onCode?.(code, atMs));
+  useEffect(() => {
+    const element = video.current;
+    if (!readsCodes || !element) return;
+    const watch = new AbortController();
+    import('./watch-codes')
+      .then(({ watchCodes }) => watchCodes(element, (code, atMs) => report(code, atMs), watch.signal))
+      .catch(() => onStatus('missing', false));
+    return () => watch.abort();
+  }, [readsCodes, onStatus]);
   useEffect(() => {
     // A camera with no torch refuses, and then has no button for one either.
     track.current

@@ -8,7 +8,10 @@ export interface CameraHandle {
 export type CameraStatus = 'starting' | 'ready' | 'denied' | 'missing';
 
 export interface CameraProps {
-  ref: Ref<CameraHandle>;
+  /** For a camera that takes photos. */
+  ref?: Ref<CameraHandle>;
+  /** For one that reads codes: called for each code in each frame. */
+  onCode?: (code: string, atMs: number) => void;
   isTorchOn: boolean;
   onStatus: (status: CameraStatus, hasTorch: boolean) => void;
 }

@@ -1,0 +1,1 @@
+export { ChuckFormScreen as default } from '@/components/tooling/ChuckFormScreen';

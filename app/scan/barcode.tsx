@@ -1,0 +1,1 @@
+export { BarcodeScanScreen as default } from '@/components/scan/barcode/BarcodeScanScreen';
