@@ -5,8 +5,7 @@ import { useSavedChucks } from '@/api/client/tooling';
 import { pointsRoutes } from '@/api/contract/points';
 import { TYPE_TITLES } from '@/api/contract/product-titles';
 import type { ProductType } from '@/api/contract/products';
-import { formatCount } from '@/utils/format';
-import { MAX_POINTS_PERCENT, tierFor } from '@/utils/points';
+import { formatPoints, MAX_POINTS_PERCENT, tierFor } from '@/utils/points';
 import { SEARCH_FIELD } from '../catalog/wording';
 import { ProductDrawing } from '../drawings/ProductDrawing';
 import { ChuckCard } from '../tooling/ChuckCard';
@@ -61,19 +60,14 @@ function Balance(): ReactNode {
   if (!points) return null;
   const { title, percent } = tierFor(points.paidKopecks);
   return (
-    <Card>
-      <Row gap="md">
-        <Icon name="points" color="muted" />
-        <Stack gap="none" grow>
-          <Text variant="strong">
-            {formatCount(points.balance, ['балл', 'балла', 'баллов'])} · {title}
-          </Text>
-          <Text variant="small" color="muted">
-            Возвращаем {percent}% баллами. Ими можно оплатить до {MAX_POINTS_PERCENT}% заказа.
-          </Text>
-        </Stack>
-      </Row>
-    </Card>
+    <List>
+      <ListRow
+        icon="points"
+        title={`${formatPoints(points.balance)} · ${title}`}
+        subtitle={`Возвращаем ${percent}% баллами. Ими можно оплатить до ${MAX_POINTS_PERCENT}% заказа`}
+        onPress={() => router.push('/points')}
+      />
+    </List>
   );
 }
 
@@ -133,16 +127,18 @@ export function HomeScreen(): ReactNode {
   );
   return (
     <Screen title="Кулачки для токарных патронов" banner={banner}>
-      <PrimaryChuck />
-      <List>
-        <ListRow
-          icon="wrench"
-          title="Моя оснастка"
-          subtitle="Ваши патроны и повтор заказа"
-          onPress={() => router.push('/tooling')}
-        />
-      </List>
-      <Balance />
+      <Stack gap="sm">
+        <PrimaryChuck />
+        <List>
+          <ListRow
+            icon="wrench"
+            title="Моя оснастка"
+            subtitle="Ваши патроны и повтор заказа"
+            onPress={() => router.push('/tooling')}
+          />
+        </List>
+        <Balance />
+      </Stack>
       {SECTIONS.map(({ title, rows }) => (
         <Section key={title} title={title}>
           {rows.map((types) => (

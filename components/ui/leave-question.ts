@@ -9,9 +9,9 @@ const QUESTION = {
   danger: true,
 };
 
-/** Asks before a screen with unsaved input is closed. Gives the function that lets it close unasked. */
-export function useLeaveQuestion(hasUnsavedInput: boolean): () => void {
-  return usePreventRemove(hasUnsavedInput, ({ repeat }) => {
+/** Asks before a screen with unsaved input is closed. */
+export function useLeaveQuestion(hasUnsavedInput: boolean): void {
+  usePreventRemove(hasUnsavedInput, ({ repeat }) => {
     void confirm(QUESTION).then((isSure) => isSure && repeat());
   });
 }
