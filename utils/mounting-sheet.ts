@@ -12,6 +12,8 @@ export interface MountingFacts {
   standardJaw?: Part;
   nut?: Part;
   screw?: Part;
+  /** From the chuck's own maker. */
+  torque?: { nm: number; source: string };
   /** Why a part of the kit could not be chosen. */
   gaps: string[];
 }
@@ -73,13 +75,19 @@ function assemblyOf({ jaw, nut, screw }: MountingFacts): AssemblySizes | null {
   };
 }
 
-function figuresOf(assembly: AssemblySizes | null): MountingSheet['figures'] {
+function figuresOf(
+  { screw, torque }: MountingFacts,
+  assembly: AssemblySizes | null,
+): MountingSheet['figures'] {
+  const { lengthMm, keyMm } = screw?.sizes ?? {};
   const figures = {
-    Винт: assembly && `${assembly.screw.thread}×${formatDecimal(assembly.screw.lengthMm)}`,
-    'Шестигранный ключ': assembly?.screw.keyMm && formatMm(assembly.screw.keyMm),
+    Винт: lengthMm && `${screw?.thread}×${formatDecimal(lengthMm)}`,
+    'Шестигранный ключ': keyMm && formatMm(keyMm),
     'От конца винта до низа сухаря': assembly && formatMm(assembly.clearanceMm),
     // Makers give very different torques for one thread, so no general figure is safe.
-    'Момент затяжки': 'по руководству к патрону',
+    'Момент затяжки': torque
+      ? `${formatDecimal(torque.nm)}\u00a0Н·м (${torque.source})`
+      : 'по руководству к патрону',
   };
   return Object.entries(figures).flatMap(([label, value]) => (value ? { label, value } : []));
 }
@@ -93,7 +101,7 @@ export function composeMountingSheet(facts: MountingFacts): MountingSheet {
     subject: `${jaw.name}. ${chuckTitle}`,
     warnings: [...massWarnings(facts), ...doubts, ...gaps],
     drawing: assembly && drawAssembly(assembly),
-    figures: figuresOf(assembly),
+    figures: figuresOf(facts, assembly),
     procedures: [
       { title: 'Установка', steps: mountingSteps(jaw.mounting?.serration !== 'tongue_groove') },
       ...(jaw.type === 'hardened' ? [] : [{ title: 'Расточка кулачков', steps: BORING_STEPS }]),

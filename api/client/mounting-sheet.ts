@@ -6,7 +6,7 @@ import type { MountingFacts } from '@/utils/mounting-sheet';
 import { useRouteQuery } from './queries';
 import { serverUrl } from './transport';
 
-type SheetQuery = ChuckRef & { jawId: string };
+type SheetQuery = ChuckRef & { jawId: string; ordered?: string };
 
 export function useMountingFacts(query: SheetQuery): UseQueryResult<MountingFacts> {
   return useRouteQuery(mountingSheetRoutes.getFacts, { query }, { offline: true });

@@ -72,5 +72,7 @@ export const MODEL_FIELDS: Record<keyof ModelValues, Field> = {
   bolt: PRODUCT_FIELDS.bolt,
   spacingMm: PRODUCT_FIELDS.spacingMm,
   slotFamily: PRODUCT_FIELDS.slotFamily,
+  torqueNm: { title: 'Момент затяжки винтов, Н·м', kind: 'size' },
+  torqueSource: { title: 'Откуда взят момент', kind: 'text' },
   isConfirmed: { title: 'Размеры подтверждены', kind: 'flag' },
 };

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { product, productRoutes } from './products';
 import { route } from './route';
 
-const ofKit = { method: 'GET', access: 'public', query: productRoutes.getKit.query } as const;
+const query = productRoutes.getKit.query.extend({
+  /** The ids of the products that were ordered with the jaw, joined by commas. */
+  ordered: z.string().max(2000).optional(),
+});
+const ofKit = { method: 'GET', access: 'public', query } as const;
 
 export const mountingSheetRoutes = {
   getFacts: route({
@@ -15,6 +19,7 @@ export const mountingSheetRoutes = {
       standardJaw: product.optional(),
       nut: product.optional(),
       screw: product.optional(),
+      torque: z.object({ nm: z.number(), source: z.string() }).optional(),
       gaps: z.array(z.string()),
     }),
   }),

@@ -79,6 +79,8 @@ export const modelValues = z.object({
   /** Another model's family, or null for one of its own. */
   slotFamily: requiredText(150).nullable(),
   maxRpm: whole(1, 50_000).nullable(),
+  torqueNm: z.number().min(1, within(1, 2000)).max(2000, within(1, 2000)).nullable(),
+  torqueSource: requiredText(200).nullable(),
   isConfirmed: z.boolean(),
 });
 export type ModelValues = z.infer<typeof modelValues>;

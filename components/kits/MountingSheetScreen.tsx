@@ -40,8 +40,8 @@ function Contents({ subject, warnings, drawing, figures, procedures }: MountingS
 }
 
 export function MountingSheetScreen(): ReactNode {
-  const { jawId } = useLocalSearchParams<{ jawId: string }>();
-  const query = { jawId, ...useChuckParam() };
+  const { jawId, ordered } = useLocalSearchParams<{ jawId: string; ordered?: string }>();
+  const query = { jawId, ordered, ...useChuckParam() };
   const facts = useMountingFacts(query);
   const share = useMutation({ mutationFn: () => sharePdf(mountingSheetPdfUrl(query), `${SHEET_TITLE}.pdf`) });
   const footer = facts.data && (

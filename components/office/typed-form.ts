@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { ApiError } from '@/api/contract/errors';
+import { useLeaveQuestion } from '@/components/ui/leave-question';
 import { readField, writeField, type Field, type FieldValue } from '@/utils/typed-fields';
 
 export type Typed = Record<string, string>;
@@ -37,6 +38,7 @@ export function useTypedForm<Values extends Record<string, FieldValue>>(
     resetOptions: { keepDirtyValues: true, keepErrors: true },
   });
   const { dirtyFields, errors } = formState;
+  useLeaveQuestion(Object.keys(dirtyFields).length > 0);
 
   function showRefusal(error: unknown): void {
     const refused = (error instanceof ApiError && error.fields) || {};

@@ -8,6 +8,7 @@ import { formatMoney } from '@/utils/money';
 import { formatDay, formatMoment } from '@/utils/moscow-time';
 import { UNDONE_STATUSES } from '@/utils/orders/status';
 import { KOPECKS_PER_POINT } from '@/utils/points';
+import { orderedFor } from './ordered-for';
 import { StatusChip } from './StatusChip';
 
 export function Summary({ order }: { order: Order }): ReactNode {
@@ -52,7 +53,13 @@ export function Contents({ order }: { order: Order }): ReactNode {
             <Stack key={index} padding="lg" gap="xs">
               <Text variant="strong">{line.name}</Text>
               <LineFit fit={line.fit} chuckTitle={line.chuckTitle} />
-              {line.chuck && <OrderLineSheetLink productId={line.productId} chuck={line.chuck} />}
+              {line.chuck && (
+                <OrderLineSheetLink
+                  jawId={line.productId}
+                  chuck={line.chuck}
+                  ordered={orderedFor(line.chuck, order.lines)}
+                />
+              )}
               <Row justify="space-between">
                 <Text variant="small" color="muted">
                   {line.qty} {line.unit}. × {formatMoney(line.priceKopecks)}

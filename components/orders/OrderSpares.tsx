@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { OrderLine } from '@/api/contract/orders';
 import { List, ListRow } from '@/components/ui';
 import { chuckKey } from '@/utils/fit/chuck';
+import { orderedFor } from './ordered-for';
 
 /** A way to the spare nuts and screws of each chuck that the order was for. */
 export function OrderSpares({ lines }: { lines: OrderLine[] }): ReactNode {
@@ -11,11 +12,8 @@ export function OrderSpares({ lines }: { lines: OrderLine[] }): ReactNode {
   return (
     <List>
       {[...byChuck].map(([key, { chuck, chuckTitle }]) => {
-        const ordered = lines
-          .filter((line) => chuckKey(line.chuck) === key)
-          .map(({ productId }) => productId);
         const open = (): void =>
-          router.push({ pathname: '/spares', params: { ...chuck, ordered: ordered.join() } });
+          router.push({ pathname: '/spares', params: { ...chuck, ordered: orderedFor(chuck, lines) } });
         return (
           <ListRow key={key} icon="wrench" title="Запасной крепёж" subtitle={chuckTitle} onPress={open} />
         );

@@ -28,6 +28,19 @@ describe('the mounting sheet', () => {
     }
   });
 
+  it('warns of an ordered screw that does not suit the jaw, and shows the one that does', async () => {
+    const recommended = (await guest.call(mountingSheetRoutes.getFacts, { query })).screw!;
+    const screws = await guest.call(productRoutes.listProducts, { query: { type: 'screw', thread: 'M12' } });
+    const wrong = screws.items.find(({ id }) => id !== recommended.id)!;
+    const facts = await guest.call(mountingSheetRoutes.getFacts, {
+      query: { ...query, ordered: `${query.jawId},${wrong.id}` },
+    });
+    expect(facts).toMatchObject({
+      screw: { id: recommended.id },
+      gaps: [expect.stringContaining(wrong.name)],
+    });
+  });
+
   it('is refused for a chuck that the jaw does not fit, and for no chuck', async () => {
     const read = (id?: string) =>
       guest.call(mountingSheetRoutes.getFacts, { query: { ...query, chuckModelId: id } });

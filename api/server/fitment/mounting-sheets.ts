@@ -8,16 +8,40 @@ import { createPdfRenderer } from '../documents/renderer';
 import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
 import { assembleKit, requireChuck } from './kits';
+import type { KnownChuck } from './register';
 import type { Shelves } from './shelf';
 
 const PDFS_PER_IP = { name: 'mounting-sheet', max: 120, perMinutes: 60 };
+
+/** The sheet shows the nuts and screws that the buyer has, wherever they suit this jaw. */
+function preferOrdered(
+  jaw: ProductRow,
+  chuck: KnownChuck,
+  onSale: ProductRow[],
+  ordered: ProductRow[],
+): { candidates: ProductRow[]; warnings: string[] } {
+  let candidates = onSale;
+  const warnings: string[] = [];
+  for (const type of ['tnut', 'screw']) {
+    const others = candidates.filter((row) => row.type !== type);
+    const suits = (row: ProductRow): boolean =>
+      assembleKit(jaw, chuck, [row, ...others]).lines.some((line) => line.row === row);
+    const owned = ordered.filter((row) => row.type === type);
+    const suited = owned.filter(suits);
+    if (suited.length > 0) candidates = [...suited, ...others];
+    for (const { name } of owned.filter((row) => !suited.includes(row))) {
+      warnings.push(`Не ставьте с этими кулачками: «${name}» из заказа.`);
+    }
+  }
+  return { candidates, warnings };
+}
 
 export function serveMountingSheets(platform: Platform, shelves: Shelves): void {
   const { http, limits } = platform;
   const render = createPdfRenderer(platform);
 
   async function readFacts(
-    query: ChuckRef & { jawId: string },
+    query: ChuckRef & { jawId: string; ordered?: string },
   ): Promise<RouteOutput<typeof mountingSheetRoutes.getFacts>> {
     const shelf = await shelves.shelf();
     const chuck = requireChuck(shelf.register, query);
@@ -27,7 +51,10 @@ export function serveMountingSheets(platform: Platform, shelves: Shelves): void 
       jaws.find(({ id }) => id === query.jawId),
       'Эти кулачки не подходят к патрону или сняты с продажи',
     );
-    const { lines, missing } = assembleKit(jaw, chuck, own.accessories());
+    const ordered = (query.ordered?.split(',') ?? []).flatMap((id) => shelf.catalog.find(id) ?? []);
+    const { candidates, warnings } = preferOrdered(jaw, chuck, own.accessories(), ordered);
+    const { lines, missing } = assembleKit(jaw, chuck, candidates);
+    const { torqueNm, torqueSource } = shelf.register.models.find(({ id }) => id === chuck.modelId) ?? {};
     const shown = (row: ProductRow): Product => shelf.present(row, own.judge(row) ?? 'check');
     const parts = lines.map(({ row }) => shown(row));
     const standard = jaws.find(({ type, subtype }) => type === 'soft' && subtype === 'basic');
@@ -37,7 +64,8 @@ export function serveMountingSheets(platform: Platform, shelves: Shelves): void 
       standardJaw: standard && shown(standard),
       nut: parts.find(({ type }) => type === 'tnut'),
       screw: parts.find(({ type }) => type === 'screw'),
-      gaps: missing.map(({ reason }) => `${reason}.`),
+      torque: torqueNm && torqueSource ? { nm: torqueNm, source: torqueSource } : undefined,
+      gaps: [...warnings, ...missing.map(({ reason }) => `${reason}.`)],
     };
   }
 

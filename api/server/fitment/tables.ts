@@ -20,6 +20,9 @@ export const chuckModels = pgTable(
     /** Models of one family take the same T-nuts. */
     slotFamily: text().notNull(),
     maxRpm: integer(),
+    /** For this model's jaw screws, from its own maker. It is never shown without its source. */
+    torqueNm: doublePrecision(),
+    torqueSource: text(),
     evidence: text({ enum: ['source', 'partial', 'recalled', 'shop'] }).notNull(),
     source: text(),
     isConfirmed: boolean().notNull().default(false),

@@ -232,6 +232,8 @@ CREATE TABLE "chuck_models" (
 	"spacing_mm" double precision,
 	"slot_family" text NOT NULL,
 	"max_rpm" integer,
+	"torque_nm" double precision,
+	"torque_source" text,
 	"evidence" text NOT NULL,
 	"source" text,
 	"is_confirmed" boolean DEFAULT false NOT NULL,

@@ -1,10 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { chuckRoutes } from '@/api/contract/chucks';
+import { mountingSheetRoutes } from '@/api/contract/mounting-sheet';
 import { officeCatalogRoutes as office } from '@/api/contract/office-catalog';
 import { productRoutes } from '@/api/contract/products';
 import { settingsRoutes } from '@/api/contract/settings';
 import { modelId, placeOrder, putInCart, stockOf } from '@/tests/support/ordering';
 import { shopForThisFile } from '@/tests/support/shop-for-file';
+import { composeMountingSheet } from '@/utils/mounting-sheet';
 
 const shop = await shopForThisFile();
 
@@ -20,6 +22,7 @@ const JAW = {
 const MODEL = {
   ...B_208,
   ...{ aliases: [], bodyDiameterMm: 210, jawCount: 3, mountKind: 'serrated', slotFamily: null, maxRpm: null },
+  ...{ torqueNm: null, torqueSource: null },
   brand: 'Уралпатрон',
   isConfirmed: false,
 };
@@ -149,6 +152,21 @@ describe('the register', () => {
     const joined = [...(await idsThatFit(id, 'tnut')).keys()];
     expect(joined).toHaveLength(2);
     expect([...(await idsThatFit(await modelId(shop, 'B-208'), 'tnut')).keys()]).toEqual(joined);
+  });
+
+  it('prints a torque on the mounting sheet only with its source', async () => {
+    const manager = await shop.signInManager();
+    const body = { ...MODEL, model: 'УП-204', torqueNm: 101 };
+    await expect(manager.call(office.addModel, { body })).rejects.toThrow('Укажите руководство');
+    const { id: chuckModelId } = await manager.call(office.addModel, {
+      body: { ...body, torqueSource: 'паспорт, с. 38' },
+    });
+    const [jawId] = (await idsThatFit(chuckModelId, 'soft')).keys();
+    const facts = await shop.guest.call(mountingSheetRoutes.getFacts, { query: { chuckModelId, jawId } });
+    expect(composeMountingSheet(facts).figures).toContainEqual({
+      label: 'Момент затяжки',
+      value: '101\u00a0Н·м (паспорт, с. 38)',
+    });
   });
 
   it('drops a listing that a corrected mounting contradicts', async () => {

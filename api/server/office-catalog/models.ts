@@ -39,6 +39,10 @@ function checkModel(values: ModelValues, others: ChuckModelRow[], before?: Chuck
   if (mountKind && kindOfJoint && mountKind !== kindOfJoint) {
     refuse('serration', 'Зубчатка противоречит креплению кулачков');
   }
+  if (values.torqueNm !== null && values.bolt === null)
+    refuse('bolt', 'Укажите резьбу, для которой дан момент');
+  if (values.torqueNm !== null && !values.torqueSource)
+    refuse('torqueSource', 'Укажите руководство и страницу');
   const [blank] = mountKind === 'solid' ? [] : blanksOf(values);
   if (values.isConfirmed && blank) refuse(blank, 'Чтобы подтвердить модель, заполните все размеры крепления');
   if (

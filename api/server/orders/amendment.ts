@@ -13,7 +13,7 @@ import { found } from '../platform/errors';
 import { releaseStock } from './changes';
 import { requireStock } from './checkout';
 import { goodsOf, type Goods } from './goods';
-import { documentAddressOf, invoiceIfReady, noted, type Terms } from './invoicing';
+import { invoiceIfReady, noted, type Terms } from './invoicing';
 import type { Parts } from './parts';
 import type { OrderRow } from './tables';
 
@@ -85,7 +85,6 @@ export async function amendOrder(
     ...order,
     ...{ lines, totalKopecks, deliveryKopecks, isFitOpen },
     status: isFitOpen ? 'created' : order.status,
-    docEmail: await documentAddressOf(tx, order),
     pointsUsed: points,
     isReserved: true,
     payBy: null,

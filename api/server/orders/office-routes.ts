@@ -31,7 +31,8 @@ export function serveOffice(parts: Parts): void {
     apply: (tx: Db, order: OrderRow) => Promise<OrderRow>,
   ): Promise<OfficeOrder> {
     const saved = await db.transaction(async (tx) => {
-      const before = await lockOrder(tx, id);
+      const locked = await lockOrder(tx, id);
+      const before = { ...locked, docEmail: await documentAddressOf(tx, locked) };
       const after = await saveOrder(tx, parts, await apply(tx, before));
       for (const { text } of after.timeline.slice(before.timeline.length))
         await recordChange(tx, manager, `order:${id}`, `Заказ № ${after.number}. ${text}`);
@@ -59,7 +60,7 @@ export function serveOffice(parts: Parts): void {
     officeOrderRoutes.settleOrder,
     async ({ params, body: { fitChecked, deliveryKopecks }, user }) => {
       const terms = await readTerms(parts);
-      return change(params.id, user, async (tx, before) => {
+      return change(params.id, user, (tx, before) => {
         if (before.status !== 'created' || before.payBy !== null)
           throw new ApiError('conflict', 'Этот заказ уже не ждёт проверки');
         let order = before;
@@ -72,13 +73,7 @@ export function serveOffice(parts: Parts): void {
             clock.now(),
           );
         }
-        const docEmail = await documentAddressOf(tx, order);
-        return invoiceIfReady(
-          tx,
-          parts,
-          { ...order, docEmail, totalKopecks: sumsOf(order).totalKopecks },
-          terms,
-        );
+        return invoiceIfReady(tx, parts, { ...order, totalKopecks: sumsOf(order).totalKopecks }, terms);
       });
     },
   );
@@ -101,16 +96,15 @@ export function serveOffice(parts: Parts): void {
     const fileKey = await documents.storeUpload(file.bytes);
     return change(id, user, async (tx, order) => {
       const title = `${CLOSING_TITLES[kind]} к заказу № ${order.number}`;
-      await documents.attach(tx, { orderId: id, kind, title, fileKey }, await documentAddressOf(tx, order));
+      await documents.attach(tx, { orderId: id, kind, title, fileKey }, order.docEmail);
       return noted(order, `Добавлен документ: ${CLOSING_TITLES[kind]}`, clock.now());
     });
   });
 
   http.handle(officeOrderRoutes.resendDocument, ({ params: { id }, body: { documentId }, user }) =>
     change(id, user, async (tx, order) => {
-      const address = await documentAddressOf(tx, order);
-      if (!address) throw new ApiError('conflict', 'Покупатель удалил аккаунт, и его адрес стёрт');
-      const title = await documents.mailAgain(tx, { orderId: id, id: documentId }, address);
+      if (!order.docEmail) throw new ApiError('conflict', 'Покупатель удалил аккаунт, и его адрес стёрт');
+      const title = await documents.mailAgain(tx, { orderId: id, id: documentId }, order.docEmail);
       await recordChange(tx, user, `order:${id}`, `Отправлен ещё раз: ${title}`);
       return order;
     }),

@@ -4,7 +4,8 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useOrderCommand } from '@/api/client/office-orders';
 import { shipmentRoutes, type OfficeDelivery } from '@/api/contract/shipments';
-import { Button, ErrorNotice, FormField, Row, Stack, Text } from '@/components/ui';
+import { Button, ErrorNotice, Stack, Text } from '@/components/ui';
+import { MeasureRow } from './MeasureRow';
 import { massAsTyped, SIDE_LABELS, sizeAsTyped, typedMass, typedSize } from './measures';
 
 const measuredBoxes = z.object({ boxes: z.array(typedSize.extend({ weightG: typedMass })) });
@@ -46,18 +47,7 @@ export function BookingForm({
       {boxes.map((box, index) => (
         <Stack key={index} gap="sm" role="group" aria-label={`Место ${index + 1}`}>
           <BoxContents box={box} index={index} />
-          <Row align="flex-start">
-            {FIELDS.map(([field, label]) => (
-              <Stack key={field} grow>
-                <FormField
-                  control={control}
-                  name={`boxes.${index}.${field}`}
-                  label={label}
-                  inputMode="decimal"
-                />
-              </Stack>
-            ))}
-          </Row>
+          <MeasureRow control={control} index={index} labels={FIELDS} />
         </Stack>
       ))}
       <ErrorNotice error={book.error} />

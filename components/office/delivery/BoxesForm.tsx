@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useRouteMutation } from '@/api/client/queries';
 import { box, deliverySettingsRoutes, type BoxList } from '@/api/contract/delivery-settings';
 import { Button, Card, ErrorNotice, FormField, IconButton, Row, Stack, toast } from '@/components/ui';
+import { MeasureRow } from './MeasureRow';
 import { massAsTyped, SIDE_LABELS, sizeAsTyped, typedMass, typedSize } from './measures';
 
 const typedBoxes = z.object({
@@ -55,18 +56,7 @@ export function BoxesForm({ boxes }: BoxList): ReactNode {
             />
           </Row>
           {ROWS.map((row) => (
-            <Row key={row[0][0]} align="flex-start">
-              {row.map(([field, label]) => (
-                <Stack key={field} grow>
-                  <FormField
-                    control={control}
-                    name={`boxes.${index}.${field}`}
-                    label={label}
-                    inputMode="decimal"
-                  />
-                </Stack>
-              ))}
-            </Row>
+            <MeasureRow key={row[0][0]} control={control} index={index} labels={row} />
           ))}
         </Card>
       ))}

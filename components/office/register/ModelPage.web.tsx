@@ -14,12 +14,22 @@ import { TypedField } from '../TypedField';
 
 type Key = keyof ModelValues;
 
-const NAMING: Key[] = ['brand', 'model', 'aliases', 'diameterMm', 'bodyDiameterMm', 'maxRpm'];
+const NAMING: Key[] = [
+  'brand',
+  'model',
+  'aliases',
+  'diameterMm',
+  'bodyDiameterMm',
+  'maxRpm',
+  'torqueNm',
+  'torqueSource',
+];
 const MOUNTING: Key[] = ['mountKind', 'serration', 'slotMm', 'bolt', 'spacingMm', 'jawCount', 'isConfirmed'];
 
 const HINTS: Partial<Record<Key, string>> = {
   aliases: 'Как ещё модель пишут на патроне, через «;»',
   diameterMm: 'Торговый размер: 200, а не 210',
+  torqueSource: 'Только руководство изготовителя к этой модели. Попадёт в монтажный лист.',
   isConfirmed:
     'Отмечайте, только сверив с паспортом патрона или замером: покупателя больше не попросят сверять размеры.',
   slotFamily:
@@ -58,7 +68,7 @@ function Editor({ id, initial }: { id?: string; initial: Partial<ModelValues> })
     >
       <Columns>
         <>
-          <Section title="Название и размер">
+          <Section title="Паспортные данные">
             <Card>{fieldsOf(NAMING)}</Card>
           </Section>
           {id && <ChangeLog subject={`chuck-model:${id}`} />}
