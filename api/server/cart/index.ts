@@ -1,19 +1,24 @@
 import { and, eq, lt } from 'drizzle-orm';
 import { cartRoutes, type Cart as CartView } from '@/api/contract/cart';
 import { ApiError } from '@/api/contract/errors';
-import { changedQty, findLine, MAX_CART_LINES, type CartLine } from '@/utils/cart';
+import { changedQty, findLine, MAX_CART_LINES } from '@/utils/cart';
 import { chuckKey, type ChuckRef } from '@/utils/fit/chuck';
 import { sum } from '@/utils/money';
 import { DAY_MS } from '@/utils/moscow-time';
-import { products, type ProductRow } from '../catalog/tables';
-import type { Fitment } from '../fitment';
+import type { Fitment, Shelf } from '../fitment';
 import { onlyRow, type Db } from '../platform/database';
-import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
 import { lockUser } from '../platform/user-lock';
-import { cartAdditions, cartLines } from './tables';
-
-export type StoredLine = CartLine & { id: string; position: number; row: ProductRow };
+import {
+  deleteLine,
+  deleteLines,
+  insertAddition,
+  insertLine,
+  readLines,
+  updateLine,
+  type StoredLine,
+} from './lines';
+import { cartAdditions } from './tables';
 
 export interface Cart {
   /** To change the cart, or to order it, take `lockUser` first. */
@@ -30,32 +35,21 @@ interface Edit {
 
 const ADDITIONS_KEPT_MS = 90 * DAY_MS;
 
-async function readLines(db: Db, userId: string): Promise<StoredLine[]> {
-  const { id, productId, qty, chuck, position } = cartLines;
-  return db
-    .select({ id, productId, qty, chuck, position, row: products })
-    .from(cartLines)
-    .innerJoin(products, eq(products.id, productId))
-    .where(eq(cartLines.userId, userId))
-    .orderBy(position);
-}
-
 async function applyEdit(
   tx: Db,
-  userId: string,
+  { userId, shelf, now }: { userId: string; shelf: Shelf; now: Date },
   lines: StoredLine[],
   edit: Edit,
-  now: Date,
 ): Promise<StoredLine[] | null> {
   const line = findLine(lines, edit);
   const qty = edit.qtyFrom(line?.qty ?? 0);
   if (qty === null) return null;
   if (qty === 0) {
-    if (line) await tx.delete(cartLines).where(eq(cartLines.id, line.id));
+    if (line) await deleteLine(tx, { id: line.id });
     return lines.filter((other) => other !== line);
   }
   if (line) {
-    await tx.update(cartLines).set({ qty }).where(eq(cartLines.id, line.id));
+    await updateLine(tx, { id: line.id, qty });
     return lines.map((other) => (other === line ? { ...line, qty } : other));
   }
   if (lines.length >= MAX_CART_LINES) {
@@ -64,27 +58,33 @@ async function applyEdit(
       `В корзине помещается ${MAX_CART_LINES} позиций. Оформите заказ и начните новый`,
     );
   }
-  const row = found(
-    (await tx.select().from(products).where(eq(products.id, edit.productId)))[0],
-    'Товар не найден',
-  );
+  shelf.requireProduct(edit.productId);
   const chuck = edit.chuck && chuckKey(edit.chuck) ? edit.chuck : null;
   const added = {
     id: crypto.randomUUID(),
-    productId: row.id,
+    productId: edit.productId,
     qty,
     chuck,
     position: (lines.at(-1)?.position ?? 0) + 1,
   };
-  await tx.insert(cartLines).values({ ...added, userId, addedAt: now });
-  return [...lines, { ...added, row }];
+  await insertLine(tx, { userId, addedAt: now, ...added });
+  return [...lines, added];
 }
 
 export async function registerCart(platform: Platform, { fitment }: { fitment: Fitment }): Promise<Cart> {
   const { http, db, clock, jobs } = platform;
 
   async function present(stored: StoredLine[]): Promise<CartView> {
-    const lines = (await fitment.shelf()).describe(stored);
+    // Taken after the lines were read, the shelf knows all their products.
+    const shelf = await fitment.shelf();
+    const lines = shelf.describe(
+      stored.map(({ productId, qty, chuck }) => ({
+        productId,
+        qty,
+        chuck,
+        row: shelf.requireProduct(productId),
+      })),
+    );
     return { lines, subtotalKopecks: sum(lines.map(({ row, qty }) => row.priceKopecks * qty)) };
   }
 
@@ -93,29 +93,28 @@ export async function registerCart(platform: Platform, { fitment }: { fitment: F
     edits: Edit[],
     additionId?: string,
   ): Promise<CartView & { conflicts: string[] }> {
-    const register = await fitment.register();
+    const shelf = await fitment.shelf();
     // Refuses an unknown model before anything is stored.
-    for (const { chuck } of edits) register.resolve(chuck);
+    for (const { chuck } of edits) shelf.register.resolve(chuck);
     const addition = and(eq(cartAdditions.userId, userId), eq(cartAdditions.id, additionId ?? ''));
     const changed = await db.transaction(async (tx) => {
       await lockUser(tx, userId);
       let lines = await readLines(tx, userId);
       if (additionId) {
         const values = { userId, id: additionId, appliedAt: clock.now() };
-        const isRepeat =
-          (await tx.insert(cartAdditions).values(values).onConflictDoNothing().returning()).length === 0;
+        const isRepeat = (await insertAddition(tx, values)).length === 0;
         if (isRepeat) return { lines, ...onlyRow(await tx.select().from(cartAdditions).where(addition)) };
       }
       const conflicts: string[] = [];
       for (const edit of edits) {
-        const applied = await applyEdit(tx, userId, lines, edit, clock.now());
+        const applied = await applyEdit(tx, { userId, shelf, now: clock.now() }, lines, edit);
         if (applied) lines = applied;
         else conflicts.push(edit.productId);
       }
       if (conflicts.length > 0) await tx.update(cartAdditions).set({ conflicts }).where(addition);
       return { lines, conflicts };
     });
-    return { ...(await present(changed.lines)), conflicts: changed.conflicts };
+    return { conflicts: changed.conflicts, ...(await present(changed.lines)) };
   }
 
   http.handle(cartRoutes.getCart, async ({ user }) => present(await readLines(db, user.id)));
@@ -137,6 +136,6 @@ export async function registerCart(platform: Platform, { fitment }: { fitment: F
 
   return {
     readLines,
-    clear: async (tx, userId) => void (await tx.delete(cartLines).where(eq(cartLines.userId, userId))),
+    clear: async (tx, userId) => void (await deleteLines(tx, { userId })),
   };
 }

@@ -10,7 +10,7 @@ export interface Changes {
   productIds: string[];
 }
 
-const TRIGGER_LOCK = 7_100_2676;
+const TRIGGER_LOCK = 7_100_2680;
 
 /** With a trigger, no writer can forget to report a change: not even an operator's own SQL. */
 async function installTrigger(db: Db): Promise<void> {

@@ -1,10 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sql } from 'drizzle-orm';
 import type { Platform } from '../platform/platform';
 import { shareRuns } from '../platform/share-runs';
 import { followChanges, type Snapshot } from './changes';
 import { createFilters, type Filters } from './filters';
-import { availableOf } from './stock';
+import { availableOf, hasOneOfIds } from './stock';
 import { products, type ProductRow } from './tables';
 
 /**
@@ -43,11 +42,7 @@ function moveFigures(catalog: Catalog, fresh: ProductRow): boolean {
 /** Gives the catalog with every change committed before the call. Call it before a transaction opens. */
 export async function openCatalog({ db, broadcast }: Platform): Promise<() => Promise<Catalog>> {
   const readChanges = await followChanges(db);
-  const byIds = db
-    .select()
-    .from(products)
-    .where(sql`${products.id} = any(${sql.placeholder('ids')}::uuid[])`)
-    .prepare('products_by_ids');
+  const byIds = db.select().from(products).where(hasOneOfIds).prepare('products_by_ids');
   let rows = new Map<string, ProductRow>();
   let catalog = catalogOf(rows);
   let seen: Snapshot | undefined;

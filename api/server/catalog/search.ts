@@ -1,8 +1,8 @@
+import { createRequire } from 'node:module';
 import { and, like, or, type SQL } from 'drizzle-orm';
-import { newStemmer } from 'snowball-stemmers';
+import type * as Snowball from 'snowball-stemmers';
 import { products } from './tables';
 
-const stemmer = newStemmer('russian');
 const MAX_WORDS = 12;
 const SKIPPED = new Set(['для', 'на', 'под', 'к', 'и', 'патрон', 'патрона']);
 
@@ -39,9 +39,17 @@ export function searchTextOf({
   return fold([name, sku, ...barcodes].join(' '));
 }
 
+let stemmer: Snowball.Stemmer | undefined;
+
+/** The library holds twenty languages, so it is loaded for the first search. */
+function russianStemOf(word: string): string {
+  stemmer ??= (createRequire(import.meta.url)('snowball-stemmers') as typeof Snowball).newStemmer('russian');
+  return stemmer.stem(word);
+}
+
 function stemOf(word: string): string {
   const synonym = SYNONYMS.find(([spelling]) => spelling.test(word));
-  return synonym?.[1] ?? (/^[а-я]{4,}$/.test(word) ? stemmer.stem(word) : word);
+  return synonym?.[1] ?? (/^[а-я]{4,}$/.test(word) ? russianStemOf(word) : word);
 }
 
 function holds(piece: string): SQL {

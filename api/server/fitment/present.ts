@@ -24,7 +24,7 @@ function compatibleModels(row: ProductRow, register: Register): string[] {
   return titles;
 }
 
-/** A product as buyers see it, and more: the contract's schema keeps the rest of the row on the server. */
+/** A product as buyers see it. The fields are named one by one, since spreading a row takes many times longer. */
 export function presentProduct(
   row: ProductRow,
   register: Register,
@@ -33,12 +33,23 @@ export function presentProduct(
 ): Product {
   const { serration, slotMm, bolt, spacingMm } = row;
   return {
-    ...row,
+    id: row.id,
+    sku: row.sku,
     barcode: row.barcodes[0] ?? null,
+    name: row.name,
+    type: row.type,
+    subtype: row.subtype,
     pitch: pitchOf(serration),
+    material: row.material,
+    chuckInch: row.chuckInch,
+    diameterMm: row.diameterMm,
+    priceKopecks: row.priceKopecks,
     stockQty: availableOf(row),
+    weightG: row.weightG,
+    piecesPerSet: row.piecesPerSet,
     mounting: isJaw(row) || row.type === 'tnut' ? { serration, slotMm, bolt, spacingMm } : null,
     thread: isJaw(row) ? null : bolt,
+    sizes: row.sizes,
     compatibleModels: compatibleModels(row, register),
     photos: row.photoIds.map(photos.publicUrl),
     fit,

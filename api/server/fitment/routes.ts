@@ -3,8 +3,6 @@ import { facetRoutes } from '@/api/contract/facets';
 import { isJaw, productRoutes, type ProductFilters } from '@/api/contract/products';
 import type { ChuckRef } from '@/utils/fit/chuck';
 import { openQuestions } from '@/utils/fit/jaws';
-import type { ProductRow } from '../catalog/tables';
-import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
 import { assembleKit, requireChuck } from './kits';
 import type { KnownChuck, Register } from './register';
@@ -33,10 +31,6 @@ function narrow(
   return { filters: { ...query, q: words }, own: chuck ? shelf.forChuck(chuck) : undefined };
 }
 
-function requireProduct({ catalog }: Shelf, id: string): ProductRow {
-  return found(catalog.find(id), 'Товар не найден');
-}
-
 export function serveProducts({ http }: Platform, shelves: Shelves): void {
   http.handle(facetRoutes.countProducts, async ({ query }) => {
     const shelf = await shelves.shelf();
@@ -57,7 +51,7 @@ export function serveProducts({ http }: Platform, shelves: Shelves): void {
   http.handle(productRoutes.getProduct, async ({ params, query }) => {
     const shelf = await shelves.shelf();
     const chuck = shelf.register.resolve(query);
-    const row = requireProduct(shelf, params.id);
+    const row = shelf.requireProduct(params.id);
     const product = shelf.present(row, chuck && (shelf.forChuck(chuck).judge(row) ?? 'none'));
     if (isJaw(row) || row.type === 'tnut') return product;
     // These depend on the other products, so only the product's own page works them out.
@@ -69,7 +63,7 @@ export function serveProducts({ http }: Platform, shelves: Shelves): void {
     const shelf = await shelves.shelf();
     const chuck = requireChuck(shelf.register, query);
     const { judge, accessories } = shelf.forChuck(chuck);
-    const { lines, missing } = assembleKit(requireProduct(shelf, query.jawId), chuck, accessories());
+    const { lines, missing } = assembleKit(shelf.requireProduct(query.jawId), chuck, accessories());
     return {
       lines: lines.map((line) => ({ ...line, product: shelf.present(line.row, judge(line.row) ?? 'check') })),
       missing,

@@ -6,6 +6,7 @@ import type { Catalog } from '../catalog';
 import type { Products } from '../catalog/filters';
 import { Selection } from '../catalog/selection';
 import type { ProductRow } from '../catalog/tables';
+import { found } from '../platform/errors';
 import type { Photos } from '../platform/photos';
 import { couldServe, jawOf, judgeFor, oneOfEachShape, type Judge } from './fitting';
 import { presentProduct } from './present';
@@ -24,6 +25,8 @@ export interface ChuckShelf {
 export interface Shelf {
   catalog: Catalog;
   register: Register;
+  /** A withdrawn one too, or else a 404. */
+  requireProduct(id: string): ProductRow;
   forChuck(chuck: KnownChuck): ChuckShelf;
   /** The mountings of the jaws on sale, smallest first. */
   mountings(): FitFacts[];
@@ -82,6 +85,7 @@ export function createShelf(catalog: Catalog, register: Register, photos: Photos
   return {
     catalog,
     register,
+    requireProduct: (id) => found(catalog.find(id), 'Товар не найден'),
     forChuck,
     present,
     mountings: once(() => {

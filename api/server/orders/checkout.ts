@@ -9,6 +9,7 @@ import { pointsCap } from '@/utils/points';
 import { availableOf, lockProducts, moveStock, type Quantity } from '../catalog/stock';
 import type { ProductRow } from '../catalog/tables';
 import { onlyRow } from '../platform/database';
+import { found } from '../platform/errors';
 import { lockUser } from '../platform/user-lock';
 import { deferralDaysOf, requireRoomForOrder } from './credit';
 import { goodsOf } from './goods';
@@ -83,7 +84,10 @@ export async function placeOrder(
 
     const rows = await lockProducts(tx, inCart);
     requireStock(rows, inCart);
-    const locked = inCart.map((line) => ({ ...line, row: rows.get(line.productId) ?? line.row }));
+    const locked = inCart.map((line) => ({
+      ...line,
+      row: found(rows.get(line.productId), 'Товар не найден'),
+    }));
     const { vatRatePercent } = terms;
     const goods = goodsOf(shelf, locked, vatRatePercent);
     const cap = pointsCap(sum(goods.map((line) => line.priceKopecks * line.qty)));

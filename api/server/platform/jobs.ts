@@ -56,6 +56,8 @@ const WORK = {
   perJobResults: true,
   pollingIntervalSeconds: 2,
 } as const;
+// Most queues are scheduled ones, and asking each of them is all that an idle server does.
+const SCHEDULED_WORK = { ...WORK, pollingIntervalSeconds: 15 } as const;
 
 export async function startQueue(options: ConstructorOptions, log: FastifyBaseLogger): Promise<PgBoss> {
   const boss = new PgBoss({ ...options, superviseIntervalSeconds: 15, monitorIntervalSeconds: 15 });
@@ -101,7 +103,7 @@ export function createJobs(boss: PgBoss, log: FastifyBaseLogger): Jobs {
     async startWorkers() {
       for (const [name, { options, handler, cron }] of queues) {
         if (cron) await boss.schedule(name, cron, {}, { tz: 'Europe/Moscow' });
-        await boss.work(name, WORK, (batch) =>
+        await boss.work(name, cron ? SCHEDULED_WORK : WORK, (batch) =>
           Promise.all(
             batch.map(async ({ id, data, retryCount }): Promise<JobResult> => {
               try {

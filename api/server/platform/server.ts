@@ -8,13 +8,14 @@ import Fastify, {
   type FastifyReply,
   type FastifyRequest,
 } from 'fastify';
-import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import { MAX_UPLOAD_BYTES } from '@/api/contract/common';
 import { ApiError, ERROR_STATUS } from '@/api/contract/errors';
 import { API_PREFIX } from '@/api/contract/route';
 import type { platformEnvironment } from './environment';
 import { describeForLog, toRefusal } from './errors';
+import { ZOD_SCHEMAS } from './zod-schemas';
 
 const MAX_JSON_BYTES = 1024 * 1024;
 // Long enough for a 20 MB photo on a weak mobile link.
@@ -40,13 +41,8 @@ export async function createServer(config: z.output<typeof platformEnvironment>)
     frameworkErrors: replyWithError,
     // A request that arrives on an open connection during shutdown is served, not refused in Fastify's words.
     return503OnClosing: false,
+    schemaController: ZOD_SCHEMAS,
   });
-  server.setValidatorCompiler(validatorCompiler);
-  server.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
   server.setErrorHandler(replyWithError);
   // A connection that was busy when shutdown began would otherwise hold it up for its whole keep-alive.
   server.addHook('preClose', async () => {

@@ -13,7 +13,7 @@ import { orders } from '../tables';
 import { parcelItems } from './parcel-items';
 import { holdReason } from './release';
 
-export function serveBuyerDelivery({ http, db, clock, cart, delivery }: Parts): void {
+export function serveBuyerDelivery({ http, db, clock, cart, delivery, fitment }: Parts): void {
   http.handle(deliveryRoutes.getDeliveryStart, async ({ user }) => {
     const [lastOrder] = await db
       .select({ id: orders.id })
@@ -32,7 +32,8 @@ export function serveBuyerDelivery({ http, db, clock, cart, delivery }: Parts): 
   http.handle(deliveryRoutes.quoteDelivery, async ({ user, body }) => {
     const lines = await cart.readLines(db, user.id);
     if (lines.length === 0) throw new ApiError('cart_empty', 'Корзина пуста: доставлять пока нечего');
-    const rows = lines.map(({ row }) => row);
+    const shelf = await fitment.shelf();
+    const rows = lines.map(({ productId }) => shelf.requireProduct(productId));
     return delivery.quote(user.id, body, parcelItems(lines, rows));
   });
 
