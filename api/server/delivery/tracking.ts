@@ -13,6 +13,7 @@ import { buildTimeline } from './timeline';
 
 const pollShipment: Job<{ shipmentId: string }> = { name: 'poll-shipment' };
 
+const NOT_TRACKED = 'У отправления нет действующего трек-номера';
 const POLLS_PER_TICK = 200;
 const POLLED_FOR_MS = 120 * DAY_MS;
 const PROMPTS_PER_SHIPMENT = { name: 'webhook-polls', max: 10, perMinutes: 10 };
@@ -59,7 +60,7 @@ export function serveTracking({ http, db, jobs, clock, limits }: Platform, conne
       .from(shipments)
       .innerJoin(orderDeliveries, eq(orderDeliveries.orderId, shipments.orderId))
       .where(and(eq(shipments.id, shipmentId), eq(shipments.state, 'booked')));
-    if (!row) return 'У отправления нет действующего трек-номера';
+    if (!row) return NOT_TRACKED;
     const { polled, mode } = row;
     const carrier = connections.get(polled.method);
     if (!carrier) return 'Перевозчик не подключён. Проверьте номер на его сайте';
@@ -119,7 +120,7 @@ export function serveTracking({ http, db, jobs, clock, limits }: Platform, conne
 
   http.handle(shipmentRoutes.refreshShipment, async ({ params }) => {
     const obstacle = await poll(params.id);
-    if (obstacle) throw new ApiError('unavailable', obstacle);
+    if (obstacle) throw new ApiError(obstacle === NOT_TRACKED ? 'conflict' : 'unavailable', obstacle);
     return DONE;
   });
 

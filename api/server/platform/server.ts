@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Socket } from 'node:net';
 import cookie from '@fastify/cookie';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -31,6 +33,21 @@ function replyWithError(error: FastifyError, request: FastifyRequest, reply: Fas
   void reply.status(status).send({ code, message, fields, details });
 }
 
+/** For what Node itself cannot parse, where there is no request to reply to. */
+function refuseUnreadable({ code }: NodeJS.ErrnoException, socket: Socket): void {
+  const { status, body } =
+    code === 'HPE_HEADER_OVERFLOW'
+      ? { status: 431, body: { code: 'too_large', message: 'Слишком большой запрос' } }
+      : { status: 400, body: { code: 'invalid_input', message: 'Не удалось прочитать запрос' } };
+  const json = JSON.stringify(body);
+  const headers = `content-type: application/json; charset=utf-8\r\ncontent-length: ${Buffer.byteLength(json)}`;
+  if (socket.writable)
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\n${headers}\r\nconnection: close\r\n\r\n${json}`,
+    );
+  socket.destroy();
+}
+
 export async function createServer(config: z.output<typeof platformEnvironment>): Promise<FastifyInstance> {
   const server = Fastify({
     logger: { level: config.LOG_LEVEL, serializers: { err: describeForLog }, stream: process.stderr },
@@ -39,6 +56,7 @@ export async function createServer(config: z.output<typeof platformEnvironment>)
     bodyLimit: MAX_JSON_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: replyWithError,
+    clientErrorHandler: refuseUnreadable,
     // A request that arrives on an open connection during shutdown is served, not refused in Fastify's words.
     return503OnClosing: false,
     schemaController: ZOD_SCHEMAS,
