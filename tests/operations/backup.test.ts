@@ -2,13 +2,14 @@ import path from 'node:path';
 import { expect, test } from 'vitest';
 import { accountRoutes } from '@/api/contract/accounts';
 import { orderRoutes } from '@/api/contract/orders';
+import { startPostgres } from '@/scripts/postgres';
 import { apiClient } from '@/tests/support/api-client';
 import { createDatabase } from '@/tests/support/database';
 import { placeOrder, putInCart } from '@/tests/support/ordering';
 import { doCoreJob } from './support/core-job';
 import { dumpDatabase, restoreDatabase } from './support/dumps';
 import { prepareInstallation } from './support/installation';
-import { eventually, run, temporaryFolder } from './support/programs';
+import { atTheEnd, eventually, run, temporaryFolder } from './support/programs';
 import { startRelay } from './support/relay';
 import { startStorage } from './support/storage';
 
@@ -42,7 +43,9 @@ test('a backup of a running shop, restored elsewhere, has its orders, files, ses
   await copyFiles(remote(bucket), path.join(backup, 'files'));
   await original.stop('SIGKILL');
 
-  const [{ url }, newBucket] = await Promise.all([createDatabase(shop.postgres.url), storage.createBucket()]);
+  const [postgres, newBucket] = await Promise.all([startPostgres(), storage.createBucket()]);
+  atTheEnd(postgres.remove);
+  const { url } = await createDatabase(postgres.url);
   await restoreDatabase(url, path.join(backup, 'shop.dump'));
   await copyFiles(path.join(backup, 'files'), remote(newBucket));
   const restored = await shop.serve({ DATABASE_URL: url, ...newBucket });

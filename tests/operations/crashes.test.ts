@@ -150,7 +150,7 @@ test('1,000 orders outlive 20 killed processes and a crash of PostgreSQL', async
   await eventually(async () => expect(await unsent()).toEqual([{ count: 0 }]), 600_000);
   const mailedAt = Date.now();
   let letters = 0;
-  for (const buyer of buyers) {
+  async function checkInvoices(buyer) {
     const received = shop.services.mailbox
       .lettersTo(buyer.email)
       .filter(({ attachments }) => attachments.length > 0);
@@ -163,6 +163,7 @@ test('1,000 orders outlive 20 killed processes and a crash of PostgreSQL', async
       );
     }
   }
+  await Promise.all(buyers.map(checkInvoices));
   const seconds = (from, to) => Math.round((to - from) / 1000);
   console.log({
     ...seen,
