@@ -65,7 +65,7 @@ function askForModel(known: Memory, request: Request, before: Memory, { models }
   const guessed = models.filter(({ id }) => request.guessIds.includes(id));
   if (guessed.length > 0)
     return { text: 'Уточните модель патрона: это одна из этих?', choices: guessed.map(titleOf), memory };
-  if (request.codes.length > 0) {
+  if (request.codes.some((code) => /\d/.test(code))) {
     const text = `Не нашёл «${request.codes.join(' ').toUpperCase()}» ни среди патронов, ни среди артикулов. Передаю вопрос менеджеру.`;
     return { text, needsManager: true, memory };
   }

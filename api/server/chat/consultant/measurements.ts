@@ -44,6 +44,7 @@ export function fold(text: string): string {
     .replaceAll('ё', 'е')
     .replace(/\s+/g, ' ')
     .replace(/[″”]|''/g, '"')
+    .replace(/(\d{3})-(?:[ыоау]?[йяюе]|[гм]?[оу])(?!\p{L})/gu, '$1')
     .replace(/(\d),(?=\d)/g, '$1.')
     .replace(/([\d"]) ?[xх×*] ?(?=\d)/g, '$1x')
     .replace(/((?:[мm] ?\d\d?|1\.5)) на (?=\d\d(?!\d))/g, '$1x')
@@ -72,6 +73,7 @@ export function readNumbers(folded: string, asked: Memory['asked']): Numbers {
   take(`(?:детал|заготов|вал|труб|прут|втулк|флан[ец])\\p{L}* (?:диаметр\\p{L}* |до |[øф⌀d] ?)?${NUMBER}`);
   take('\\d+ ?(?:шт|компл|к-т|набор|упак|пар)\\p{L}*');
   for (const [pattern, serration] of SERRATIONS) take(pattern, () => (measured.serration = serration));
+  take('(\\d{2,3}) ?(?:мм)? (?:высотой|в высоту)', (mm) => (found.heightMm = Number(mm)));
   take('[pр][- ]?(60|90)', (angle) => (found.pitch = angle === '60' ? 'P60' : 'P90'));
   take('(60|90) ?(?:°|градус\\p{L}*)', (angle) => (found.pitch = angle === '60' ? 'P60' : 'P90'));
   take(

@@ -71,7 +71,7 @@ export function understand(message: string, memory: Memory, register: Register):
   );
   const wish = refineWish(readWish(words), numbers, text, memory);
 
-  const { FILLER, GREETING, THANKS, NEGATION, LATHE } = vocabulary;
+  const { FILLER, GREETING, THANKS, NEGATION, LATHE, DEMAND } = vocabulary;
   const others = words.filter(
     (word) => !goodsWordOf(word) && ![FILLER, GREETING, THANKS, NEGATION].some((known) => known.test(word)),
   );
@@ -88,17 +88,31 @@ export function understand(message: string, memory: Memory, register: Register):
   const codes = namesLathe ? [] : unknown.filter((word) => /[a-z]|\d/.test(word) && !/^\d\d$/.test(word));
   const guesses = codes.length > 0 ? register.names.search([...brands, ...codes].join(' ')) : [];
 
+  const follows = (at: number, ...kinds: RegExp[]): boolean =>
+    kinds.some((kind) => kind.test(words[at - 1] ?? ''));
+  const mayBeName = (word: string, at: number): boolean =>
+    unknown.includes(word) && (!vocabulary.NOT_A_NAME.test(word) || follows(at, vocabulary.PREPOSITION));
+
   function topicOf(): Request['topic'] {
     const isOddHeight = numbers.heightMm !== undefined && !wish?.subtypes[0]?.startsWith('tall');
     if (isLetter || isOddHeight || vocabulary.FOR_MANAGER.test(text)) return 'for_manager';
     if (modelIds.length === 0 && vocabulary.MODEL_UNKNOWN.test(text))
       return memory.asked && memory.asked !== 'model' ? 'for_manager' : 'model_unknown';
-    const saysOfChuck = modelIds.length + brands.length + codes.length + Object.keys(measured).length > 0;
+
     if (wish || namesLathe || isDenied || namesOtherChuck) return 'goods';
-    if (unknown.length > codes.length) return 'unclear';
-    if (saysOfChuck || vocabulary.ABOUT_GOODS.test(text)) return 'goods';
-    if (words.some((word) => THANKS.test(word))) return 'thanks';
-    return words.length === 0 || words.some((word) => GREETING.test(word)) ? 'greeting' : 'unclear';
+    // «Нужна пружина для B-208» and «B-208 не зажимает» name a chuck, and ask for nothing in the catalog.
+    if (
+      words.some(
+        (word, at) => follows(at, DEMAND, NEGATION) && unknown.includes(word) && !codes.includes(word),
+      )
+    )
+      return 'unclear';
+    if (modelIds.length + brands.length + Object.keys(measured).length > 0) return 'goods';
+    if (unknown.length === codes.length && (codes.length > 0 || vocabulary.ABOUT_GOODS.test(text)))
+      return 'goods';
+    if (words.some((word) => THANKS.test(word)) && unknown.length < 2) return 'thanks';
+    const isGreeting = words.length === 0 || words.some((word) => GREETING.test(word));
+    return isGreeting && unknown.length === 0 ? 'greeting' : 'unclear';
   }
 
   return {
@@ -109,6 +123,6 @@ export function understand(message: string, memory: Memory, register: Register):
     brands,
     measured,
     codes,
-    mayChangeChuck: isDenied || unknown.length > 0 || namesOtherChuck,
+    mayChangeChuck: isDenied || namesOtherChuck || namesLathe || words.some(mayBeName),
   };
 }
