@@ -23,7 +23,7 @@ const TITLES: Record<ProductType, string> = {
 
 const SMALL_TALK: Partial<Record<Request['topic'], Omit<Answer, 'memory'>>> = {
   greeting: {
-    text: 'Здравствуйте! Напишите модель патрона и что к нему нужно, или пришлите фото маркировки.',
+    text: 'Здравствуйте! Я подбираю кулачки, сухари, винты и кольца для расточки. Напишите модель патрона или пришлите фото маркировки: обычно она на его торце.',
   },
   thanks: { text: 'Пожалуйста! Пишите, если понадобится что-то ещё.' },
   for_manager: { text: `С этим поможет человек. ${TO_MANAGER}`, needsManager: true },

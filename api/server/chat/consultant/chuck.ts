@@ -63,9 +63,9 @@ function askForModel(known: Memory, request: Request, before: Memory, { models }
   const { brand, measured } = known;
   const memory: Memory = { ...known, asked: 'model' };
   const guessed = models.filter(({ id }) => request.guessIds.includes(id));
-  if (guessed.length > 0)
+  if (guessed.length > 0 && guessed.length <= MAX_CHOICES)
     return { text: 'Уточните модель патрона: это одна из этих?', choices: guessed.map(titleOf), memory };
-  if (request.codes.some((code) => /\d/.test(code))) {
+  if (guessed.length === 0 && request.codes.some((code) => /\d/.test(code))) {
     const text = `Не нашёл «${request.codes.join(' ').toUpperCase()}» ни среди патронов, ни среди артикулов. Передаю вопрос менеджеру.`;
     return { text, needsManager: true, memory };
   }

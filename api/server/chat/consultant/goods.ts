@@ -39,7 +39,7 @@ export function pickCards(rows: ProductRow[]): ProductRow[] {
   const counts = new Map<string, number>();
   const picked = inStockFirst
     .map((row) => ({ row, round: counts.set(row.type, (counts.get(row.type) ?? 0) + 1).get(row.type) ?? 0 }))
-    .sort((one, other) => one.round - other.round)
+    .sort((one, other) => one.round - other.round || Number(isJaw(one.row)) - Number(isJaw(other.row)))
     .slice(0, MAX_CARDS);
   return inStockFirst.filter((row) => picked.some((one) => one.row === row));
 }

@@ -8,7 +8,6 @@ import { goodsWordOf, readWish } from './wish';
 // A longer message is a letter, and a person should read it.
 const MAX_WORDS = 60;
 const MAX_NAME_WORDS = 6;
-const MAX_GUESSES = 8;
 
 const wordsOf = (text: string): string[] => text.match(/[\p{L}\d]+(?:[-./][\p{L}\d]+)*/gu) ?? [];
 
@@ -99,7 +98,7 @@ export function understand(message: string, memory: Memory, register: Register):
     if (modelIds.length === 0 && vocabulary.MODEL_UNKNOWN.test(text))
       return memory.asked && memory.asked !== 'model' ? 'for_manager' : 'model_unknown';
 
-    if (wish || namesLathe || isDenied || namesOtherChuck) return 'goods';
+    if (wish) return 'goods';
     // «Нужна пружина для B-208» and «B-208 не зажимает» name a chuck, and ask for nothing in the catalog.
     if (
       words.some(
@@ -107,6 +106,8 @@ export function understand(message: string, memory: Memory, register: Register):
       )
     )
       return 'unclear';
+    if (modelIds.length === 0 && vocabulary.WHAT_TO_DO.test(text)) return 'greeting';
+    if (namesLathe || isDenied || namesOtherChuck) return 'goods';
     if (modelIds.length + brands.length + Object.keys(measured).length > 0) return 'goods';
     if (unknown.length === codes.length && (codes.length > 0 || vocabulary.ABOUT_GOODS.test(text)))
       return 'goods';
@@ -119,7 +120,7 @@ export function understand(message: string, memory: Memory, register: Register):
     topic: topicOf(),
     wish,
     modelIds,
-    guessIds: guesses.length <= MAX_GUESSES ? guesses.map(({ id }) => id) : [],
+    guessIds: guesses.map(({ id }) => id),
     brands,
     measured,
     codes,
