@@ -1,1 +1,1 @@
-export { default } from '@/components/chat/InboxScreen';
+export { default } from '@/components/chat/OfficeChats';

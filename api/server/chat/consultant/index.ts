@@ -63,7 +63,14 @@ export function createConsultant(
 
   async function readText({ text, buyerId }: Question, memory: Memory, shelf: Shelf): Promise<Request> {
     const literal = understand(text, memory, shelf.register);
-    if (!interpret || text === '' || !(await limits.allows(MODEL_CALLS, buyerId))) return literal;
+    // Orders, money and complaints go to a manager anyway, and are where personal details turn up.
+    if (
+      !interpret ||
+      text === '' ||
+      literal.topic === 'for_manager' ||
+      !(await limits.allows(MODEL_CALLS, buyerId))
+    )
+      return literal;
     return interpret(text, literal, memory, shelf).catch((error: unknown) => {
       // A parser's message may quote the reply, and so the buyer.
       const reason = error instanceof Error && (error.name === 'Error' ? error.message : error.name);

@@ -84,6 +84,12 @@ describe('with a language model', () => {
     expect((await ask('а на zx-500?')).products).toEqual([]);
   });
 
+  it('a question of money is not shown to it', async () => {
+    const { ask, thread } = await connectChat(shop, await shop.signIn());
+    await ask('Выставьте счёт на Иванова');
+    expect([calls, (await thread()).mode]).toEqual([[], 'manager']);
+  });
+
   it.each([
     ['refuses', { kind: 'reply', status: 500 }],
     [

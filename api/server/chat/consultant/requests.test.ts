@@ -2,7 +2,12 @@ import { expect, test } from 'vitest';
 import type { ChatMessage } from '@/api/contract/chat';
 import { isJaw, productRoutes, type Product } from '@/api/contract/products';
 import { connectChat, WORKING_HOURS } from '@/tests/support/chat';
-import { FIRST_REQUESTS, HELD_OUT_REQUESTS, SECOND_REQUESTS, type Label } from '@/tests/support/chat-requests';
+import {
+  FIRST_REQUESTS,
+  HELD_OUT_REQUESTS,
+  SECOND_REQUESTS,
+  type Label,
+} from '@/tests/support/chat-requests';
 import { shopForThisFile } from '@/tests/support/shop-for-file';
 
 const shop = await shopForThisFile();
@@ -37,7 +42,7 @@ function isRight(label: Label, answer: ChatMessage, fits: Product[], isWithManag
 
 test.each([
   ['first', FIRST_REQUESTS],
-['second', SECOND_REQUESTS],
+  ['second', SECOND_REQUESTS],
   ['held-out', HELD_OUT_REQUESTS],
 ])(
   '36 or more of 40 %s requests get the right reply, and none a product that does not fit',
