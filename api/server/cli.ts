@@ -22,7 +22,7 @@ const HELP = `Usage: jaw-shop COMMAND
   import FILE [--dry-run]   Apply an XLSX, XLS or CSV price list, or only read it. Prints its rows and errors
                             as JSON. Without DATABASE_URL it works on the demo's catalog.
   plate PHOTO...            Read chuck markings, and print one JSON line for each photo.
-  check                     Try the carriers' credentials with read-only calls.
+  check                     Try the settings of mail, the bucket and the carriers. It sends and books nothing.
 
 manager, import and check work on the real shop, or with --demo on the demo's data. The real shop's
 settings come from the environment and from ./.env.

@@ -7,6 +7,7 @@ import { officeOrderRoutes } from '@/api/contract/office-orders';
 import { orderRoutes } from '@/api/contract/orders';
 import { shipmentRoutes } from '@/api/contract/shipments';
 import { shopRoutes } from '@/api/contract/shop';
+import { openPostgres } from '@/api/server/platform/database';
 import { drawChuckPhoto } from '@/tests/plates/photos';
 import { apiClient } from '@/tests/support/api-client';
 import {
@@ -198,6 +199,25 @@ test('with the database down or hanging, health says so, and the same order goes
   expect(await guest.call(shopRoutes.health)).toEqual({ ok: true });
 });
 
+test('connections lost while transactions begin do not use the pool up', async () => {
+  const { db, close } = await openPostgres(database.url, 2, { warn: () => undefined } as never);
+  const inPair = () =>
+    Promise.allSettled(
+      [1, 2].map(() => db.transaction((tx) => tx.execute('show idle_in_transaction_session_timeout'))),
+    );
+  await inPair();
+  database.fail('hanging');
+  const lost = inPair();
+  await new Promise(setImmediate);
+  database.fail('down');
+  expect(await lost).toMatchObject(Array(2).fill({ status: 'rejected' }));
+  database.recover();
+  expect(await inPair()).toMatchObject(
+    Array(2).fill({ value: { rows: [{ idle_in_transaction_session_timeout: '1min' }] } }),
+  );
+  await close();
+});
+
 test('the log tells of every outage, and holds no personal data, code or token', () => {
   const log = server.output();
   for (const event of [
@@ -217,4 +237,21 @@ test('the log tells of every outage, and holds no personal data, code or token',
     ),
   ).toEqual([]);
   expect(log).not.toMatch(/@\w+\.example|[а-я]/i);
+});
+
+test('a letter that a killed process was sending is sent by another', async () => {
+  const buyer = await eventually(buyerWithCart);
+  await eventually(async () =>
+    expect(await shop.sql('select from documents where sent_at is null')).toEqual([]),
+  );
+  mail.fail('hanging');
+  const contactsBefore = mail.contacts();
+  await placeOrder(buyer);
+  await eventually(() => expect(mail.contacts()).toBeGreaterThan(contactsBefore));
+  await server.stop('SIGKILL');
+  await shop.serve();
+  await timed(
+    'a killed process, until the letter',
+    eventually(() => expect(invoicesTo(buyer)).toHaveLength(1)),
+  );
 });

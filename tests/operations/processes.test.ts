@@ -127,6 +127,14 @@ test('SIGTERM lets an order in flight finish, and takes no new connection', asyn
   await eventually(() => expect(invoicesTo(buyer)).toHaveLength(1));
 });
 
+test('check tries mail, the bucket and the carriers, and fails on a wrong key', async () => {
+  expect((await shop.command(['check'])).stdout).toMatch(/^Mail: ok.*\nBucket: ok.*\n(.*: ok.*\n){3}$/);
+  await expect(shop.command(['check'], { S3_SECRET_ACCESS_KEY: 'wrong' })).rejects.toMatchObject({
+    code: 1,
+    stdout: expect.stringContaining('Bucket: FAILED: The file store answered 403'),
+  });
+});
+
 test('a wrong setting stops the start with one line that names it', async () => {
   await query(shop.postgres.url, `create database ascii encoding 'SQL_ASCII' locale 'C' template template0`);
   const database = (name) => ({ DATABASE_URL: new URL(name, shop.postgres.url).href });

@@ -37,7 +37,7 @@ const S3_TIMEOUT_MS = 7000;
 
 export function s3Store(
   config: NonNullable<z.output<typeof s3Environment>>,
-  log: FastifyBaseLogger,
+  log: Pick<FastifyBaseLogger, 'error'>,
 ): FileStore {
   const client = new AwsClient({
     service: 's3',
