@@ -56,7 +56,10 @@ export const officeOrderRoutes = {
       overdue: queryFlag.optional(),
       q: z.string().trim().max(254).optional(),
     }),
-    response: pageOf(officeOrder),
+    response: pageOf(officeOrder).extend({
+      /** The count stopped some way past this page, and more orders match. */
+      exceedsTotal: z.boolean(),
+    }),
   }),
   getOrder: route({ ...onOrder, method: 'GET', path: '/office/orders/:id', summary: 'Any order' }),
   reviewOrder: route({

@@ -5,7 +5,7 @@ import { Button, EmptyState, List, QueryState, Row, Text } from '../ui';
 export const PAGE_SIZE = 50;
 
 interface Props<Item> {
-  query: UseQueryResult<{ items: Item[]; total: number }>;
+  query: UseQueryResult<{ items: Item[]; total: number; exceedsTotal?: boolean }>;
   offset: number;
   onTurn(offset: number): void;
   empty: { title: string; message: string };
@@ -15,7 +15,7 @@ interface Props<Item> {
 export function PagedList<Item>({ query, offset, onTurn, empty, children }: Props<Item>): ReactNode {
   return (
     <QueryState query={query}>
-      {({ items, total }) => (
+      {({ items, total, exceedsTotal }) => (
         <>
           {items.length === 0 ? <EmptyState icon="list" {...empty} /> : <List>{items.map(children)}</List>}
           {(total > PAGE_SIZE || offset > 0) && (
@@ -26,7 +26,9 @@ export function PagedList<Item>({ query, offset, onTurn, empty, children }: Prop
                 disabled={offset === 0}
                 onPress={() => onTurn(offset - PAGE_SIZE)}
               />
-              <Text color="muted">Всего {total}</Text>
+              <Text color="muted">
+                {exceedsTotal ? 'Больше' : 'Всего'} {total}
+              </Text>
               <Button
                 variant="secondary"
                 label="Следующие"

@@ -1,24 +1,24 @@
-import { eq } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import { facet, type Facet, type FacetCounts } from '@/api/contract/facets';
-import { productType, subtype, type ProductFilters } from '@/api/contract/products';
+import { isJaw, productType, subtype, type ProductFilters } from '@/api/contract/products';
 import { pitchOf } from '@/utils/fit/mounting';
-import { searchTermsOf } from './search';
 import { Selection } from './selection';
 import { availableOf } from './stock';
-import { products, type ProductRow } from './tables';
+import type { ProductRow } from './tables';
+import { createWordIndex } from './word-index';
 
 export type Products = Selection<ProductRow>;
 
 export interface Filters {
+  /** Withdrawn products too. */
+  all: Products;
+  onSale: Products;
+  /** Looks among those on sale, unless it is told where. */
   select(filters: ProductFilters, within?: Products): Products;
   /** A filter's own choice is left out of its counts, so that they say what another choice would give. */
   count(filters: ProductFilters, within?: Products): FacetCounts;
   /** Some product has run out or come back. */
   recountStock(): void;
 }
-
-export const isOnSale = eq(products.isWithdrawn, false);
 
 type Value = string | number | boolean;
 
@@ -40,7 +40,6 @@ const VALUES: Record<Facet, (row: ProductRow) => Value | null> = {
 const ACCESSORY_FACETS: Facet[] = ['thread', 'tongueMm', 'lengthMm', 'pinMm'];
 const LISTED_ORDER: Value[] = [...productType.options, ...subtype.options];
 const NATURAL_ORDER = new Intl.Collator('en', { numeric: true });
-const REMEMBERED_WORDS = 500;
 
 function inShownOrder(one: Value, other: Value): number {
   const listed = LISTED_ORDER.indexOf(one) - LISTED_ORDER.indexOf(other);
@@ -49,13 +48,11 @@ function inShownOrder(one: Value, other: Value): number {
 
 /** Filters over one list of products. Each is indexed when it is first used. */
 export function createFilters(rows: readonly ProductRow[]): Filters {
-  const [all, none] = [Selection.where(rows, () => true), Selection.where(rows, () => false)];
+  const all = Selection.all(rows);
+  const onSale = all.filter(({ isWithdrawn }) => !isWithdrawn);
+  const none = all.filter(() => false);
   const indexes = new Map<Facet, Map<Value, Products>>();
-  const words = new LRUCache<string, Products, string[]>({
-    max: REMEMBERED_WORDS,
-    memoMethod: (_key, _stale, { context: spellings }) =>
-      Selection.where(rows, ({ searchText }) => spellings.some((piece) => searchText.includes(piece))),
-  });
+  const matchWords = createWordIndex(rows);
 
   function indexOf(name: Facet): Map<Value, Products> {
     const index =
@@ -63,13 +60,6 @@ export function createFilters(rows: readonly ProductRow[]): Filters {
       new Map([...Selection.byValue(rows, VALUES[name])].sort(([one], [other]) => inShownOrder(one, other)));
     indexes.set(name, index);
     return index;
-  }
-
-  function matchWords(query = '', within = all): Products {
-    return searchTermsOf(query).reduce(
-      (left, spellings) => left.and(words.memo(spellings.join(' '), { context: spellings })),
-      within,
-    );
   }
 
   function matchChoices(filters: ProductFilters, within: Products, except?: Facet): Products {
@@ -80,11 +70,14 @@ export function createFilters(rows: readonly ProductRow[]): Filters {
   }
 
   return {
-    select: (filters, within) => matchChoices(filters, matchWords(filters.q, within)),
-    count(filters, within) {
-      const found = matchWords(filters.q, within);
+    all,
+    onSale,
+    select: (filters, within = onSale) => matchChoices(filters, matchWords(filters.q ?? '', within)),
+    count(filters, within = onSale) {
+      const found = matchWords(filters.q ?? '', within);
+      const isOfAccessories = filters.type && !isJaw({ type: filters.type });
       function countBy(name: Facet): FacetCounts[Facet] {
-        if (!filters.type && ACCESSORY_FACETS.includes(name)) return [];
+        if (!isOfAccessories && ACCESSORY_FACETS.includes(name)) return [];
         const others = matchChoices(filters, found, name);
         return [...indexOf(name)]
           .map(([value, having]) => ({ value: String(value), count: having.count(others) }))

@@ -22,10 +22,8 @@ export interface Catalog {
 const BATCH = 1000;
 
 function catalogOf(rows: Map<string, ProductRow>): Catalog {
-  const onSale = [...rows.values()]
-    .filter(({ isWithdrawn }) => !isWithdrawn)
-    .sort((one, other) => one.position - other.position);
-  return { onSale, filters: createFilters(onSale), find: (id) => rows.get(id) };
+  const filters = createFilters([...rows.values()].sort((one, other) => one.position - other.position));
+  return { onSale: filters.onSale.take(), filters, find: (id) => rows.get(id) };
 }
 
 /** Moves the price and stock of a held row. False when more than these has changed. */

@@ -1,7 +1,5 @@
 import { createRequire } from 'node:module';
-import { and, like, or, type SQL } from 'drizzle-orm';
 import type * as Snowball from 'snowball-stemmers';
-import { products } from './tables';
 
 const MAX_WORDS = 12;
 const SKIPPED = new Set(['для', 'на', 'под', 'к', 'и', 'патрон', 'патрона']);
@@ -52,10 +50,6 @@ function stemOf(word: string): string {
   return synonym?.[1] ?? (/^[а-я]{4,}$/.test(word) ? russianStemOf(word) : word);
 }
 
-function holds(piece: string): SQL {
-  return like(products.searchText, `%${piece.replace(/[\\%_]/g, '\\$&')}%`);
-}
-
 /** The spellings of each word of a query. A product's `searchText` must hold one spelling of every word. */
 export function searchTermsOf(query: string): string[][] {
   return fold(query)
@@ -66,9 +60,4 @@ export function searchTermsOf(query: string): string[][] {
       const stem = stemOf(word);
       return word.includes(stem) ? [stem] : [stem, word];
     });
-}
-
-/** Products whose name or article holds every word. */
-export function matchesWords(query: string): SQL | undefined {
-  return and(...searchTermsOf(query).map((spellings) => or(...spellings.map(holds))));
 }

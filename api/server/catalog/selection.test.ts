@@ -7,7 +7,7 @@ it('selects, counts and pages as a plain filter does', () => {
   const items = fc.array(item, { maxLength: 200, size: 'max' });
   fc.assert(
     fc.property(items, fc.nat(40), fc.nat(60), (all, limit, offset) => {
-      const kept = Selection.where(all, ({ isKept }) => isKept);
+      const kept = Selection.all(all).filter(({ isKept }) => isKept);
       const byKind = Selection.byValue(all, ({ kind }) => kind);
       expect(kept.take()).toEqual(all.filter(({ isKept }) => isKept));
       expect(new Set(byKind.keys())).toEqual(new Set(all.flatMap(({ kind }) => kind ?? [])));

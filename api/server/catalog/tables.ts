@@ -50,10 +50,7 @@ export const products = pgTable(
     isWithdrawn: boolean().notNull().default(false),
   },
   (table) => [
-    index().on(table.position),
-    index().on(table.type, table.position),
     index().using('gin', table.listedModelIds),
-    index().using('gin', table.searchText.op('gin_trgm_ops')),
     check('products_stock', sql`${table.reserved} >= 0 and ${table.onHand} >= 0`),
   ],
 );

@@ -4,15 +4,20 @@ import { kindOfInn, MAX_PROFILES, type BuyerProfile, type profileInput } from '@
 import { ApiError } from '@/api/contract/errors';
 import { onlyRow, type Db } from '../platform/database';
 import { found } from '../platform/errors';
+import { prepared } from '../platform/prepared';
 import { lockUser } from '../platform/user-lock';
 import { buyerProfiles } from './tables';
 
-export async function listProfiles(db: Db, userId: string): Promise<BuyerProfile[]> {
-  const rows = await db
+const profilesOfUser = prepared('profiles_of_user', (db) =>
+  db
     .select()
     .from(buyerProfiles)
-    .where(eq(buyerProfiles.userId, userId))
-    .orderBy(sql`${buyerProfiles.chosenAt} desc nulls last`, buyerProfiles.createdAt);
+    .where(eq(buyerProfiles.userId, sql.placeholder('userId')))
+    .orderBy(sql`${buyerProfiles.chosenAt} desc nulls last`, buyerProfiles.createdAt),
+);
+
+export async function listProfiles(db: Db, userId: string): Promise<BuyerProfile[]> {
+  const rows = await profilesOfUser(db, { userId });
   return rows.map(({ id, inn, kpp, ogrn, name, legalAddress, docEmail }, index) => ({
     ...{ id, inn, kpp, ogrn, name, legalAddress, docEmail },
     kind: kindOfInn(inn),

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, sql } from 'drizzle-orm';
 import type { OfficeDocument } from '@/api/contract/office-orders';
 import { orderRoutes, type ClosingKind } from '@/api/contract/orders';
 import { routeUrl } from '@/api/contract/route';
@@ -6,6 +6,7 @@ import { HOUR_MS } from '@/utils/moscow-time';
 import type { Db } from '../platform/database';
 import { found } from '../platform/errors';
 import type { Platform } from '../platform/platform';
+import { prepared } from '../platform/prepared';
 import { invoiceTitle, type Invoice } from './invoice';
 import { mailJob, mailStateOf, workLetters } from './letters';
 import { createPdfs, NO_DOCUMENT, type Pdfs } from './pdfs';
@@ -41,6 +42,15 @@ export interface Documents extends Pick<Pdfs, 'storeUpload'> {
 
 const isCurrent = isNull(documents.replacedAt);
 const FAILURES_LISTED = 1000;
+
+const currentOfOrders = prepared('current_documents', (db) => {
+  const { id, orderId, kind, title, mailTo, mailFailedAt, sentAt } = documents;
+  return db
+    .select({ id, orderId, kind, title, mailTo, mailFailedAt, sentAt })
+    .from(documents)
+    .where(and(sql`${orderId} = any(${sql.placeholder('orderIds')}::uuid[])`, isCurrent))
+    .orderBy(documents.issuedAt);
+});
 
 export async function registerDocuments(platform: Platform): Promise<Documents> {
   const { db, http, jobs, signer, clock } = platform;
@@ -95,18 +105,15 @@ export async function registerDocuments(platform: Platform): Promise<Documents> 
       return failed.map(({ orderId }) => orderId);
     },
     async listFor(reader, orderIds) {
-      const { id, orderId, kind, title, mailTo, mailFailedAt, sentAt } = documents;
-      const rows = await reader
-        .select({ id, orderId, kind, title, mailTo, mailFailedAt, sentAt })
-        .from(documents)
-        .where(and(inArray(orderId, orderIds), isCurrent))
-        .orderBy(documents.issuedAt);
-      return rows.map((row) => ({
-        ...row,
+      return (await currentOfOrders(reader, { orderIds })).map((row) => ({
+        id: row.id,
+        orderId: row.orderId,
+        kind: row.kind,
+        title: row.title,
         mail: mailStateOf(row),
         sentAt: row.sentAt?.toISOString() ?? null,
         pdfUrl: routeUrl(orderRoutes.getDocument, {
-          params: row,
+          params: { id: row.id },
           query: { token: signer.sign('document', row.id, HOUR_MS) },
         }),
       }));

@@ -4,7 +4,6 @@ import type { ChuckRef } from '@/utils/fit/chuck';
 import { FIT_KEYS, type FitFacts } from '@/utils/fit/mounting';
 import type { Catalog } from '../catalog';
 import type { Products } from '../catalog/filters';
-import { Selection } from '../catalog/selection';
 import type { ProductRow } from '../catalog/tables';
 import { found } from '../platform/errors';
 import type { Photos } from '../platform/photos';
@@ -68,7 +67,7 @@ export function createShelf(catalog: Catalog, register: Register, photos: Photos
     memoMethod(_key, _stale, { context: chuck }) {
       const judge = judgeFor(chuck, shapes());
       const fitting = once(() =>
-        Selection.where(onSale, (row) => (isJaw(row) || couldServe(row, chuck)) && judge(row)),
+        catalog.filters.onSale.filter((row) => (isJaw(row) || couldServe(row, chuck)) && judge(row)),
       );
       return {
         judge,

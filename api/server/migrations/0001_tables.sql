@@ -417,10 +417,7 @@ ALTER TABLE "saved_chucks" ADD CONSTRAINT "saved_chucks_photo_id_photos_id_fk" F
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "cart_lines_user_id_index" ON "cart_lines" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "product_changes_changed_in_index" ON "product_changes" USING btree ("changed_in");--> statement-breakpoint
-CREATE INDEX "products_position_index" ON "products" USING btree ("position");--> statement-breakpoint
-CREATE INDEX "products_type_position_index" ON "products" USING btree ("type","position");--> statement-breakpoint
 CREATE INDEX "products_listed_model_ids_index" ON "products" USING gin ("listed_model_ids");--> statement-breakpoint
-CREATE INDEX "products_search_text_index" ON "products" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "chat_threads_waiting_since_index" ON "chat_threads" USING btree ("waiting_since") WHERE "chat_threads"."mode" = 'manager';--> statement-breakpoint
 CREATE INDEX "delivery_quotes_user_id_index" ON "delivery_quotes" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "saved_addresses_user_id_key_index" ON "saved_addresses" USING btree ("user_id","key");--> statement-breakpoint

@@ -1,4 +1,4 @@
-import { eq, ne, sql } from 'drizzle-orm';
+import { eq, ne } from 'drizzle-orm';
 import { PRODUCT_FIELDS } from '@/api/contract/catalog-fields';
 import { DONE } from '@/api/contract/common';
 import { ApiError } from '@/api/contract/errors';
@@ -8,7 +8,6 @@ import {
   type OfficeProduct,
   type ProductValues,
 } from '@/api/contract/office-catalog';
-import { matchesWords } from '../catalog/search';
 import { products, type ProductRow } from '../catalog/tables';
 import type { Fitment } from '../fitment';
 import { recordChange, type Manager } from '../platform/changes';
@@ -79,16 +78,9 @@ export function serveProductEditing({ http, db, photos }: Platform, fitment: Fit
   }
 
   http.handle(routes.listProducts, async ({ query: { q, limit, offset } }) => {
-    const where = matchesWords(q) ?? sql`true`;
-    const page = db
-      .select()
-      .from(products)
-      .where(where)
-      .orderBy(products.position)
-      .limit(limit)
-      .offset(offset);
-    const [rows, total] = await Promise.all([page, db.$count(products, where)]);
-    return { items: rows.map(present), total };
+    const { filters } = (await fitment.shelf()).catalog;
+    const matching = filters.select({ q }, filters.all);
+    return { items: matching.take(limit, offset).map(present), total: matching.count() };
   });
   http.handle(routes.getProduct, async ({ params }) => present(await requireProduct(db, params.id)));
   http.handle(routes.addProduct, ({ body, user }) => save(null, body, user));

@@ -10,6 +10,7 @@ import { availableOf, lockProducts, moveStock, type Quantity } from '../catalog/
 import type { ProductRow } from '../catalog/tables';
 import { onlyRow } from '../platform/database';
 import { found } from '../platform/errors';
+import { prepared, preparedInsert } from '../platform/prepared';
 import { lockUser } from '../platform/user-lock';
 import { deferralDaysOf, requireRoomForOrder } from './credit';
 import { goodsOf } from './goods';
@@ -19,6 +20,22 @@ import { orders, type OrderRow } from './tables';
 import { taskOf } from './tasks';
 
 type Request = z.output<typeof newOrder>;
+
+const findByKey = prepared('order_by_key', (db) =>
+  db
+    .select()
+    .from(orders)
+    .where(
+      and(
+        eq(orders.userId, sql.placeholder('userId')),
+        eq(orders.idempotencyKey, sql.placeholder('idempotencyKey')),
+      ),
+    ),
+);
+const takeNumber = prepared('next_order_number', (db) =>
+  db.select({ number: sql`number`.mapWith(Number) }).from(sql`nextval('order_numbers') as number`),
+);
+const insertOrder = preparedInsert('insert_order', orders);
 
 /** Refuses with every product that is short, and what is left of it. */
 export function requireStock(rows: Map<string, ProductRow>, lines: readonly Quantity[]): void {
@@ -59,10 +76,7 @@ export async function placeOrder(
 
   return db.transaction(async (tx) => {
     await lockUser(tx, userId);
-    const [placed] = await tx
-      .select()
-      .from(orders)
-      .where(and(eq(orders.userId, userId), eq(orders.idempotencyKey, idempotencyKey)));
+    const [placed] = await findByKey(tx, { userId, idempotencyKey });
     if (placed) return placed;
 
     const now = clock.now();
@@ -100,13 +114,10 @@ export async function placeOrder(
     });
     requireSeenTotal(totalKopecks, rows, request);
 
-    const { rows: numbered } = await tx.execute<{ next: string }>(
-      sql`select nextval('order_numbers') as next`,
-    );
     const draft: OrderRow = {
       ...{ userId, idempotencyKey, docEmail, lines, totalKopecks, deferralDays, vatRatePercent },
       id: crypto.randomUUID(),
-      number: Number(onlyRow(numbered).next),
+      number: onlyRow(await takeNumber(tx, {})).number,
       profileId: request.profileId,
       status: 'created',
       buyer: { name, inn, kpp, legalAddress },
@@ -132,7 +143,7 @@ export async function placeOrder(
     await delivery.keep(tx, draft.id, shipping);
     await cart.clear(tx, userId);
     const order = await invoiceIfReady(tx, parts, draft, terms);
-    await tx.insert(orders).values({ ...order, task: taskOf(order, moscowDay(now)) });
+    await insertOrder(tx, { ...order, task: taskOf(order, moscowDay(now)) });
     return order;
   });
 }

@@ -1,8 +1,9 @@
-import { and, eq, inArray, lt, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, lt, sql } from 'drizzle-orm';
 import { ApiError } from '@/api/contract/errors';
 import type { Day } from '@/utils/moscow-time';
 import { OPEN_STATUSES } from '@/utils/orders/status';
-import type { Db } from '../platform/database';
+import { onlyRow, type Db } from '../platform/database';
+import { prepared } from '../platform/prepared';
 import { deferrals, orders } from './tables';
 
 export const isUnderpaid = lt(orders.paidKopecks, orders.totalKopecks);
@@ -22,10 +23,18 @@ export async function deferralDaysOf(db: Db, userId: string, today: Day): Promis
   return overdue > 0 ? null : granted.days;
 }
 
+const countUnpaid = prepared('count_unpaid_orders', (db) =>
+  db
+    .select({ unpaid: count() })
+    .from(orders)
+    .where(
+      and(eq(orders.userId, sql.placeholder('userId')), inArray(orders.status, OPEN_STATUSES), isUnderpaid),
+    ),
+);
+
 /** Unpaid orders hold stock, so one buyer may have only so many. */
 export async function requireRoomForOrder(tx: Db, userId: string, maxUnpaid: number): Promise<void> {
-  const isOpen = inArray(orders.status, OPEN_STATUSES);
-  if ((await tx.$count(orders, and(eq(orders.userId, userId), isOpen, isUnderpaid))) < maxUnpaid) return;
+  if (onlyRow(await countUnpaid(tx, { userId })).unpaid < maxUnpaid) return;
   throw new ApiError(
     'too_many_unpaid_orders',
     `Неоплаченных заказов уже ${maxUnpaid}. Оплатите один из них или попросите менеджера отменить лишний`,

@@ -16,6 +16,9 @@ import { reviewOrder } from './review';
 import { matchesSearch } from './search';
 import { orders, type OrderRow } from './tables';
 
+// Counting every match of a hundred thousand orders would take far longer than reading the page.
+const COUNTED_AHEAD = 200;
+
 function requireClosable({ status }: OfficeOrder): void {
   if (status !== 'created' && status !== 'cancelled') return;
   throw new ApiError('conflict', 'Закрывающие документы добавляют к подтверждённому заказу');
@@ -42,7 +45,7 @@ export function serveOffice(parts: Parts): void {
   }
 
   http.handle(officeOrderRoutes.listOrders, async ({ query }) =>
-    readPage(parts, await matchesSearch(parts, query), query),
+    readPage(parts, await matchesSearch(parts, query), query, COUNTED_AHEAD),
   );
   http.handle(officeOrderRoutes.reviewOrder, ({ params }) => reviewOrder(parts, params.id));
   http.handle(officeOrderRoutes.getOrder, ({ params }) => readOrder(parts, eq(orders.id, params.id)));

@@ -1,4 +1,4 @@
-import { desc, type SQL } from 'drizzle-orm';
+import { desc, sql, type SQL } from 'drizzle-orm';
 import type { OfficeOrder } from '@/api/contract/office-orders';
 import { found } from '../platform/errors';
 import { invoiceWaitsFor, isPaid, sumsOf } from './invoicing';
@@ -14,19 +14,34 @@ export async function presentOrders({ db, documents }: Parts, rows: OrderRow[]):
   const unmailed = new Set(
     issued.filter(({ mail }) => mail === 'retrying' || mail === 'failed').map(({ orderId }) => orderId),
   );
-  return rows.map((row) => ({
-    ...row,
-    ...sumsOf(row),
-    number: String(row.number),
-    createdAt: row.createdAt.toISOString(),
-    buyerName: row.buyer.name,
-    delivery: { method: row.deliveryMethod, title: row.deliveryTitle, priceKopecks: row.deliveryKopecks },
-    payment: row.deferralDays === null ? 'invoice' : 'deferred',
-    paid: isPaid(row),
-    task: row.task ?? (unmailed.has(row.id) ? 'mail' : null),
-    invoiceWaitsFor: invoiceWaitsFor(row),
-    documents: issued.filter(({ orderId }) => orderId === row.id),
-  }));
+  return rows.map((row) => {
+    const { lines, subtotalKopecks, vatKopecks, totalKopecks } = sumsOf(row);
+    return {
+      id: row.id,
+      number: String(row.number),
+      status: row.status,
+      createdAt: row.createdAt.toISOString(),
+      buyer: row.buyer,
+      buyerName: row.buyer.name,
+      docEmail: row.docEmail,
+      lines,
+      subtotalKopecks,
+      pointsUsed: row.pointsUsed,
+      pointsEarned: row.pointsEarned,
+      delivery: { method: row.deliveryMethod, title: row.deliveryTitle, priceKopecks: row.deliveryKopecks },
+      vatKopecks,
+      totalKopecks,
+      payment: row.deferralDays === null ? 'invoice' : 'deferred',
+      paidKopecks: row.paidKopecks,
+      paid: isPaid(row),
+      payBy: row.payBy,
+      task: row.task ?? (unmailed.has(row.id) ? 'mail' : null),
+      invoiceWaitsFor: invoiceWaitsFor(row),
+      timeline: row.timeline,
+      documents: issued.filter(({ orderId }) => orderId === row.id),
+      isCancelRequested: row.isCancelRequested,
+    };
+  });
 }
 
 export async function readOrder(parts: Parts, where: SQL | undefined): Promise<OfficeOrder> {
@@ -34,17 +49,31 @@ export async function readOrder(parts: Parts, where: SQL | undefined): Promise<O
   return found(order, 'Заказ не найден');
 }
 
+/** Counts no further than `countAhead` orders past the page, and says so when there are more. */
 export async function readPage(
   parts: Parts,
   where: SQL | undefined,
   { limit, offset }: { limit: number; offset: number },
-): Promise<{ items: OfficeOrder[]; total: number }> {
-  const rows = await parts.db
+  countAhead = 1_000_000,
+): Promise<{ items: OfficeOrder[]; total: number; exceedsTotal: boolean }> {
+  const { db } = parts;
+  const rows = await db
     .select()
     .from(orders)
     .where(where)
     .orderBy(desc(orders.number))
     .limit(limit)
     .offset(offset);
-  return { items: await presentOrders(parts, rows), total: await parts.db.$count(orders, where) };
+  const isLastPage = rows.length < limit && (rows.length > 0 || offset === 0);
+  const bound = offset + limit + countAhead;
+  const matching = db
+    .select({ one: sql`1` })
+    .from(orders)
+    .where(where)
+    .limit(bound + 1);
+  const [items, counted] = await Promise.all([
+    presentOrders(parts, rows),
+    isLastPage ? offset + rows.length : db.$count(sql`${matching} as matching`),
+  ]);
+  return { items, total: Math.min(counted, bound), exceedsTotal: counted > bound };
 }
