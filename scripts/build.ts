@@ -11,7 +11,16 @@ const PARTS = {
   server: { build: buildServer, sources: [...SHARED, 'api/server'] },
   web: {
     build: buildWeb,
-    sources: [...SHARED, 'api/client', 'app', 'components', 'assets', 'public', 'app.json'],
+    sources: [
+      ...SHARED,
+      'api/client',
+      'app',
+      'components',
+      'assets',
+      'public',
+      'app.json',
+      'metro.config.cjs',
+    ],
   },
 };
 
