@@ -1,8 +1,8 @@
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { InfiniteData, UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 import { productRoutes, type Kit, type Product, type ProductFilters } from '@/api/contract/products';
 import type { ChuckRef } from '@/utils/fit/chuck';
-import { KEPT_OFFLINE, routeKey, useRouteQuery } from './queries';
+import { cachedReplies, KEPT_OFFLINE, routeKey, useRouteQuery } from './queries';
 import { call } from './session';
 
 const PAGE_SIZE = 24;
@@ -27,7 +27,19 @@ export function useProducts(filters: ProductFilters & ChuckRef): UseInfiniteQuer
 }
 
 export function useProduct(id: string, chuck: ChuckRef | null): UseQueryResult<Product> {
-  return useRouteQuery(productRoutes.getProduct, { params: { id }, query: { ...chuck } }, { offline: true });
+  function fromList(): Product | undefined {
+    const listed = cachedReplies<InfiniteData<ProductPages> | ProductPages>(productRoutes.listProducts)
+      .flatMap((reply) => ('pages' in reply ? reply.pages : reply))
+      .flatMap(({ items }) => items)
+      .find((one) => one.id === id);
+    // That list may have been for another chuck.
+    return listed && { ...listed, fit: undefined };
+  }
+  const input = { params: { id }, query: { ...chuck } };
+  return useRouteQuery(productRoutes.getProduct, input, {
+    offline: true,
+    fromList: chuck ? undefined : fromList,
+  });
 }
 
 export function useKit(jawId: string, chuck: ChuckRef): UseQueryResult<Kit> {

@@ -64,20 +64,27 @@ export async function invalidate(...routes: Route[]): Promise<void> {
   await Promise.all(routes.map(({ path }) => queryClient.invalidateQueries({ queryKey: [path] })));
 }
 
-interface QueryOptions {
+/** What the cache holds of a route, for any input. */
+export function cachedReplies<Reply>({ path }: Route): Reply[] {
+  return queryClient.getQueriesData<Reply>({ queryKey: [path] }).flatMap(([, reply]) => reply ?? []);
+}
+
+interface QueryOptions<Reply> {
   enabled?: boolean;
   /** Keep the reply on the device. */
   offline?: boolean;
   /** Show the last reply while the one for new input loads. */
   keepPrevious?: boolean;
   refetchInterval?: number | false;
+  /** The record as a cached list has it, to show until the server answers. */
+  fromList?(): Reply | undefined;
 }
 
 /** Reads a route. A private one waits for a session. */
 export function useRouteQuery<R extends Route>(
   route: R,
   input: Partial<RouteInput<R>> = {},
-  { enabled = true, offline, keepPrevious, refetchInterval }: QueryOptions = {},
+  { enabled = true, offline, keepPrevious, refetchInterval, fromList }: QueryOptions<RouteOutput<R>> = {},
 ): UseQueryResult<RouteOutput<R>> {
   const accountId = useSession(({ account }) => account?.id);
   return useQuery<RouteOutput<R>>({
@@ -85,6 +92,8 @@ export function useRouteQuery<R extends Route>(
     queryFn: ({ signal }) => call(route, { ...input, signal }),
     enabled: enabled && (route.access === 'public' || accountId !== undefined),
     refetchInterval,
+    initialData: fromList,
+    initialDataUpdatedAt: 0,
     ...(keepPrevious && { placeholderData: keepPreviousData }),
     ...(offline && KEPT_OFFLINE),
   });

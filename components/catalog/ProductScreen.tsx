@@ -47,7 +47,7 @@ function Details({ product, chuck }: Props): ReactNode {
           <Image
             key={photo}
             source={serverUrl(photo)}
-            alt={name}
+            accessibilityLabel={name}
             contentFit="contain"
             style={{ aspectRatio: 4 / 3 }}
           />

@@ -12,7 +12,7 @@ export function Photo({ url, label }: { url: string; label: string }): ReactNode
     <Touchable role="link" aria-label={label} onPress={() => void Linking.openURL(serverUrl(url))}>
       <Image
         source={serverUrl(url)}
-        alt={label}
+        accessibilityLabel={label}
         style={{ width: SIDE, height: SIDE, borderRadius: size.radius }}
       />
     </Touchable>

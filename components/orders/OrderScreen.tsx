@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useRouteQuery } from '@/api/client/queries';
-import { orderRoutes, type Order } from '@/api/contract/orders';
+import { useOrder } from '@/api/client/orders';
+import { type Order } from '@/api/contract/orders';
 import { RequireAccount } from '@/components/account/RequireAccount';
 import { DeliveryStatus } from '@/components/delivery/DeliveryStatus';
 import { Button, List, ListRow, Notice, QueryState, Screen, Section } from '@/components/ui';
@@ -63,11 +63,7 @@ function Details({ order }: { order: Order }): ReactNode {
 
 export default function OrderScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const order = useRouteQuery(
-    orderRoutes.getOrder,
-    { params: { id } },
-    { offline: true, refetchInterval: 30_000 },
-  );
+  const order = useOrder(id);
   const invoice = order.data?.documents.find(({ kind }) => kind === 'invoice');
   const footer = invoice && (
     <Button icon="document" label="Открыть счёт" onPress={() => openDocument(id, invoice.id)} />

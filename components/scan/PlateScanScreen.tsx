@@ -37,7 +37,7 @@ function PlateScan(): ReactNode {
     <Screen title={TITLE} footer={footer}>
       <Image
         source={{ uri }}
-        alt="Ваше фото"
+        accessibilityLabel="Ваше фото"
         contentFit="contain"
         style={{ aspectRatio: 4 / 3, borderRadius: size.radius }}
       />

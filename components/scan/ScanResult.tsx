@@ -19,7 +19,7 @@ export function ScanResult({ scan, photoUri, onRetake }: Props): ReactNode {
       <Row gap="md">
         <Image
           source={{ uri: photoUri }}
-          alt="Ваше фото"
+          accessibilityLabel="Ваше фото"
           style={{ width: size.target * 1.5, aspectRatio: 1, borderRadius: size.radius }}
         />
         <Stack grow gap="none" align="flex-start">

@@ -20,7 +20,7 @@ export function PlatePhoto({ photo, side }: { photo: AttachedPhoto; side: number
       source={{ uri: serverUrl(photo.url), cacheKey: photo.id }}
       // A private photo is not left on the device.
       cachePolicy="memory"
-      alt="Фото маркировки"
+      accessibilityLabel="Фото маркировки"
       style={{ width: side, height: side, borderRadius: size.radius, backgroundColor: useColors().sunken }}
     />
   );

@@ -8,7 +8,7 @@ import { button, enterCode, expectAccessible, field, shown, stored } from './hel
 let providers, collector, shop;
 const reports: string[] = [];
 
-test.use({ baseURL: ({}, use) => use(shop.url) });
+test.use({ baseURL: undefined });
 test.beforeAll(async () => {
   providers = await startIdentityProviders();
   collector = await startStandIn((server) =>
@@ -29,7 +29,7 @@ for (const title of ['Яндекс ID', 'Google']) {
     const { email } = await shop.signIn();
     const provider = button(page, `Войти через ${title}`);
     const consent = page.getByRole('checkbox', { name: /согласие/ });
-    await page.goto('/sign-in?next=/profile');
+    await page.goto(`${shop.url}/sign-in?next=/profile`);
     await provider.click();
     await expect(shown(page, 'Нужно согласие')).toBeVisible();
     await consent.click();
@@ -56,7 +56,7 @@ for (const title of ['Яндекс ID', 'Google']) {
 test('a crash is reported with no personal data', async ({ page, context }) => {
   const buyer = await shop.signIn();
   await signInBrowser(context, shop, buyer);
-  await page.goto('/catalog?q=7707083893');
+  await page.goto(`${shop.url}/catalog?q=7707083893`);
   await page.waitForFunction(() => globalThis.__SENTRY__ !== undefined);
   await page.getByRole('searchbox').click();
   await expect
