@@ -1,14 +1,13 @@
 import { randomUUID } from 'expo-crypto';
-import { lazy, Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useChatConnection, useMessages } from '@/api/client/chat';
 import { OWN_THREAD } from '@/api/client/chat-draft';
 import { sendMessage, useChatState } from '@/api/client/chat-socket';
 import { useSession } from '@/api/client/session';
-import { Loading, QueryState, Stack } from '../ui';
+import { QueryState, Stack } from '../ui';
 import { Composer } from './Composer';
-
-const MessageList = lazy(() => import('./MessageList'));
+import { Messages } from './Messages';
 
 interface Props {
   threadId: string;
@@ -34,15 +33,13 @@ export function Conversation({ threadId, addressee, renderEmpty }: Props): React
             messages.length + unsent.length === 0 ? (
               <ScrollView keyboardShouldPersistTaps="handled">{renderEmpty?.(send)}</ScrollView>
             ) : (
-              <Suspense fallback={<Loading />}>
-                <MessageList
-                  reader={isOwn ? 'user' : 'manager'}
-                  messages={messages}
-                  unsent={unsent}
-                  onChoose={send}
-                  onShowEarlier={history.showEarlier}
-                />
-              </Suspense>
+              <Messages
+                reader={isOwn ? 'user' : 'manager'}
+                messages={messages}
+                unsent={unsent}
+                onChoose={send}
+                onShowEarlier={history.showEarlier}
+              />
             )
           }
         </QueryState>

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname, useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { useSession } from '@/api/client/session';
@@ -12,12 +12,10 @@ export function useIsInboxOnly(): boolean {
 
 /** Brings such a manager back from wherever a launch or a link has led. */
 export function InboxOnly(): null {
-  const path = usePathname();
+  const [router, path] = [useRouter(), usePathname()];
   const hasStrayed = useIsInboxOnly() && !ALLOWED.test(path);
   useEffect(() => {
-    if (!hasStrayed) return;
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/chat');
-  }, [hasStrayed, path]);
+    if (hasStrayed) router.replace('/chat');
+  }, [hasStrayed, path, router]);
   return null;
 }
