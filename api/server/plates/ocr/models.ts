@@ -2,6 +2,7 @@ import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createRequire } from 'node:module';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { foldNetwork } from './folding';
 import type { Picture } from './picture';
 
 export interface ModelOptions {
@@ -32,7 +33,7 @@ function shippedFolder(): string {
 }
 
 async function openNetwork(file: string, threads: number): Promise<Network> {
-  const session = await InferenceSession.create(file, {
+  const session = await InferenceSession.create(foldNetwork(await readFile(file)), {
     intraOpNumThreads: threads,
     // Every strip has its own width, so a plan kept for each shape would only grow.
     enableMemPattern: false,
