@@ -98,6 +98,11 @@ const plain = (width, height) => sharp({ create: { width, height, channels: 3, b
 test.each([
   ['a 300 px WebP', () => sharp(b208).resize(300).webp().toBuffer()],
   ['a 16-bit grey PNG', () => sharp(b208).resize(800).toColourspace('grey16').png().toBuffer()],
+  [
+    'a chuck in a corner of a wide frame',
+    () =>
+      sharp(b208).resize(400).rotate(40).extend({ left: 1500, top: 1000, background: 'black' }).toBuffer(),
+  ],
   ['a 48 MP JPEG', () => sharp(b208).resize(8000).toBuffer()],
 ])('%s is read', async (_name, make) => {
   expect((await scan(await make())).chuckModelId).toBe(listed.id);

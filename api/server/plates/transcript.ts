@@ -1,7 +1,7 @@
 import { nameLikeness, NEAR } from './naming/answer';
 import type { Lexicon } from './naming/lexicon';
 import { sightingsOf, type Sighting } from './naming/sightings';
-import { coincide, type Curve } from './ocr/curves';
+import { coincide, distanceTo, liesOn, middleOf, type Curve } from './ocr/curves';
 import type { Reading } from './ocr/decoding';
 import { textOf, type Line, type Ocr } from './ocr/lines';
 import type { Pyramid } from './ocr/picture';
@@ -10,10 +10,11 @@ import type { Cut } from './ocr/strips';
 const FIRST_CUT: Cut = { height: 2.9, margin: 1.5, stretch: 0.9, blur: 2 };
 /** For a line that reads poorly, as peened dots do. It would fill in the holes of plain letters. */
 const SOFT_CUT: Cut = { height: 3.1, margin: 1.9, stretch: 0.8, blur: 5 };
-const CLEAR = 0.9;
+export const CLEAR = 0.9;
 const LEGIBLE = 0.75;
+const NOISE = 0.4;
 /** The length of all the strips read, in their own thicknesses. It bounds the work on a page of print. */
-const MAX_EFFORT = 1500;
+const MAX_EFFORT = 1200;
 
 /** The promise of a line that some guess reads as a listed name. */
 export const NAMED = 2;
@@ -60,10 +61,30 @@ export function startTranscript(ocr: Ocr, lexicon: Lexicon): Transcript {
     return brands.length > 0 || mentions.length > 0 || isPiece;
   }
 
-  // A third reading of the same stretch would repeat the others' mistakes, and pass for new evidence.
   function isKnown(photo: Pyramid, curve: Curve): boolean {
-    const same = lines.filter((line) => line.photo === photo && coincide(line.curve, curve));
-    return same.length >= 2 || same.some(({ best, promise }) => best.clarity >= CLEAR && promise < NEAR);
+    const ofPhoto = lines.filter((line) => line.photo === photo);
+    // A third reading of the same stretch would repeat the others' mistakes, and pass for new evidence.
+    if (ofPhoto.filter((line) => coincide(line.curve, curve)).length >= 2) return true;
+    return ofPhoto.some((line) => {
+      if (line.best.clarity < CLEAR || !liesOn(curve, line.curve)) return false;
+      const isFragment = curve.length < 0.7 * line.curve.length;
+      // A much thinner line is one of several that were found as one.
+      return isFragment || (line.promise < NEAR && curve.thickness > 0.6 * line.curve.thickness);
+    });
+  }
+
+  /** The lines of a block are the same way up. Digits alone are legible either way, and tell nothing. */
+  function isTurnedLikeNeighbour(photo: Pyramid, curve: Curve): boolean | undefined {
+    const middle = middleOf(curve);
+    for (const line of lines) {
+      if (line.photo !== photo || line.first.clarity < CLEAR || !/[A-Z]{3}.{2}/.test(textOf(line.first)))
+        continue;
+      const { dx, dy } = middleOf(line.curve);
+      const alignment = dx * middle.dx + dy * middle.dy;
+      if (Math.abs(alignment) > 0.9 && distanceTo(line.curve, middle) < 10)
+        return line.isTurned === alignment > 0;
+    }
+    return undefined;
   }
 
   return {
@@ -72,11 +93,15 @@ export function startTranscript(ocr: Ocr, lexicon: Lexicon): Transcript {
     isSpent,
     async read(photo, curve) {
       if (isSpent() || isKnown(photo, curve)) return undefined;
-      const found = await ocr.read(photo, curve, FIRST_CUT, makesSense);
+      const found = await ocr.read(photo, curve, FIRST_CUT, {
+        makesSense,
+        isTurned: isTurnedLikeNeighbour(photo, curve),
+      });
       const line = { ...found, photo, curve, best: found.first, promise: 0 };
       lines.push(line);
       note(line, line.first);
-      if (line.first.clarity < CLEAR && textOf(line.first).length >= 3) await reread(line, SOFT_CUT);
+      if (line.first.clarity < CLEAR && line.first.clarity > NOISE && textOf(line.first).length >= 3)
+        await reread(line, SOFT_CUT);
       return line;
     },
     text() {

@@ -1,6 +1,7 @@
 import { indexChuckNames, type ChuckNames, type NamedChuck } from '@/utils/chuck-names';
-import { keyOf, toLatin } from '@/utils/chuck-names-spelling';
+import { keyOf, toLatin, type Word } from '@/utils/chuck-names-spelling';
 import { holdsWord } from './likeness';
+import { lookAlikeMender } from './look-alikes';
 
 export interface ListedChuck extends NamedChuck {
   diameterMm: number;
@@ -11,6 +12,8 @@ export interface Lexicon {
   names: ChuckNames<ListedChuck>;
   /** Sets apart and mends the long words that the recogniser glues to a name or gets one letter of wrong. */
   mend(text: string): string;
+  /** Reads 8 as B, Z as 2 and the like, where that spells a listed name. */
+  mendLookAlikes(words: Word[]): Word[];
   brandsIn(text: string): string[];
   /** Whether a word only introduces a name: a label, a brand or the CE mark. */
   isLabel(word: string): boolean;
@@ -68,6 +71,7 @@ export function createLexicon(register: readonly ListedChuck[]): Lexicon {
         .reduce((line, { word, at }) => line.replace(at, ` ${word} `), parted)
         .replace(CE_MARK, 'CE ');
     },
+    mendLookAlikes: lookAlikeMender(names.spellings.map(({ key }) => key)),
     brandsIn(text) {
       const key = keyOf(text);
       const seen = brandWords.filter(({ word }) => holdsWord(key, keyOf(word))).map(({ brand }) => brand);

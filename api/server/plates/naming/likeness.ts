@@ -36,5 +36,5 @@ export function rivalry(key: string, seen: string): number {
   const isDigit = /\d/.test(seen[at]!);
   if (seen.length > key.length) return isDigit ? 0.8 : 0.4;
   if (isDigit !== /\d/.test(key[at]!)) return 0.1;
-  return isDigit ? 1.2 : 0.4;
+  return isDigit ? 0.8 : 0.4;
 }

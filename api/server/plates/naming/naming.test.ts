@@ -29,6 +29,9 @@ test.each([
   ['TANCF|PLUS2|ID 0854120 215-66', 'Schunk ROTA NCF plus 2 215-66'],
   ['SCHUNK|RCTA-SPLUS 2.0|200-52', 'Schunk ROTA-S plus 2.0 200-52'],
   ['ROTA NCO 0856020|0210|MAX 95 KN', 'Schunk ROTA NCO 210'],
+  ['TONFOU|TF38 18', 'Tonfou TF3B-18'],
+  ['HOWA|H3KTL2', 'Howa H3KT12'],
+  ['KITAGAWA|8-Z08AB', 'Kitagawa B-208'],
   ['CCCP|7100-0009N|FOCT 2675-80', 'GOST 7100-0009'],
 ])('«%s» is %s', (marking, chuck) => {
   const { brand, model, confidence } = name(marking);
@@ -48,6 +51,8 @@ test.each([
   ['a serial number', 'KITAGAWA|S/N 10|MAX 4000 RPM'],
   ['a bare short code', 'N-10'],
   ['a bearing', 'N 208|MADE IN JAPAN'],
+  ['a number that looks like a name', 'KITAGAWA|8208|MAX 4000 RPM'],
+  ['a letter that may be either of two digits', 'KITAGAWA|B-20B'],
   ['a boring ring', 'BORING RING|B-208'],
   ['a cylinder', 'KITAGAWA|ROTARY CYLINDER|B-208'],
 ])('%s is not sure', (_what, marking) => {
@@ -58,6 +63,12 @@ test('cuts that disagree on a digit give both models to choose from', () => {
   const { chuckModelId, candidates } = nameFrom(['CCCP', ...Array(4).fill('7100-0017'), '7100-0011']);
   expect(chuckModelId).toBeNull();
   expect(candidates.slice(0, 2).map(({ model }) => model)).toEqual(['7100-0017', '7100-0011']);
+});
+
+test('misreadings that scatter leave a name sure, and those that agree do not', () => {
+  const amid = (misread) => nameFrom(['ROHM', ...Array(8).fill('KFD 160'), ...misread]).chuckModelId;
+  expect(amid(['KFD 166', 'KFD 180', 'KFD 760'])).not.toBeNull();
+  expect(amid(['KFD 166', 'KFD 166', 'KFD 166'])).toBeNull();
 });
 
 test('an unlisted GOST code comes back as read', () => {

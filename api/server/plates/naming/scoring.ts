@@ -27,11 +27,17 @@ interface Claim {
   pieces?: Assembly['pieces'];
 }
 
+interface Rival {
+  key: string;
+  strength: number;
+}
+
 const OTHER_THINGS = ['CYLINDER', 'BEARING', 'BORING', 'FORMING', 'SOFTJAW', 'HARDJAW', 'TOPJAW'].map(keyOf);
 const OTHER_SIGNS = /\b(MOTOR|LATHE(?! ?CHUCK)|RING|T-?NUTS?)\b|[56]0 ?HZ\b|^(JAWS? )?FOR /;
 const CHUCK_SIGNS = /MAX|CHUCK|R\.? ?P\.? ?M|MIN-?1|\dKN| KN\b|KGF/;
 const SEEN = 0.4;
 const RIVAL_WEIGHT = 3;
+const LESSER_RIVAL = 0.3;
 /** The recogniser is overconfident, so even a slight lean to a listed model one sign away counts much. */
 const LISTED_TWIN = 2.5;
 /** The most that a reading with a known flaw can reach. */
@@ -60,28 +66,39 @@ function claimsOf(sightings: Sighting[], lexicon: Lexicon): Claim[] {
   return [...claims.values()];
 }
 
-/** How strongly one sighting speaks against a claim's name, or against one `part` of it. */
-function objection(claim: Claim, part: string, sighting: Sighting, lexicon: Lexicon): number {
+/** What one sighting reads in place of a claim's name, or of one `part` of it, and how much that counts. */
+function objection(claim: Claim, part: string, sighting: Sighting, lexicon: Lexicon): Rival | undefined {
   const { mentions, phrases } = sighting;
   const own = mentions.find(({ entries }) => entries.includes(claim.entry));
   if (own) {
     // «2405-200 53K» has lost its dash, «2405-200-» its end, and «B-21 0» has gained a space.
     const goesOn =
       /^\d{1,3}[A-Z]?$/.test(own.phrase.nextWord) || sighting.text.endsWith(`${own.phrase.text}-`);
-    return goesOn && lexicon.canGoOn(own.key) ? 0.5 : 0;
+    return goesOn && lexicon.canGoOn(own.key) ? { key: own.key, strength: 0.5 } : undefined;
   }
-  if (claim.pieces && phrases.some(({ key }) => key === part)) return 0;
+  if (claim.pieces && phrases.some(({ key }) => key === part)) return undefined;
   const near = phrases.map(({ key, text }) => {
     const isLonger = key.startsWith(claim.key) && /^\d{2,3}[A-Z]?$/.test(key.slice(claim.key.length));
-    if (isLonger && !text.includes(' ')) return 0.8;
+    if (isLonger && !text.includes(' ')) return { key, strength: 0.8 };
     const isListedPiece = claim.pieces && key.length === part.length && lexicon.isPiece(key);
-    return rivalry(part, key) * (isListedPiece ? 2 : 1);
+    return { key, strength: rivalry(part, key) * (isListedPiece ? 3 : 1) };
   });
   const others = mentions.map(({ key }) => {
-    if (claim.key.includes(key)) return 0.15;
-    return editDistance(claim.key, key) === 1 ? LISTED_TWIN : 0.7;
+    if (claim.key.includes(key)) return { key, strength: 0.15 };
+    return { key, strength: editDistance(claim.key, key) === 1 ? LISTED_TWIN : 0.7 };
   });
-  return Math.max(0, ...near, ...others);
+  return [...near, ...others].sort((a, b) => b.strength - a.strength)[0];
+}
+
+/** Only one rival can be the true name, so misreadings that scatter count less than those that agree. */
+function opposition(claim: Claim, part: string, sightings: Sighting[], lexicon: Lexicon): number {
+  const rivals = new Map<string, number>();
+  for (const sighting of sightings) {
+    const rival = objection(claim, part, sighting, lexicon);
+    if (rival) rivals.set(rival.key, (rivals.get(rival.key) ?? 0) + sighting.weight * rival.strength);
+  }
+  const [strongest = 0, ...rest] = [...rivals.values()].sort((a, b) => b - a);
+  return rest.reduce((sum, weight) => sum + LESSER_RIVAL * weight, strongest);
 }
 
 /** Support that is `ratio` times what it must be, as a probability that is 0.6 at 1. */
@@ -121,13 +138,9 @@ export function judge(sightings: Sighting[], lexicon: Lexicon): Judgement {
   const scores = claims.map((claim) => {
     // A name that a longer one begins with may have been cut short, so it takes the wider cuts too.
     const needed = (brands.includes(claim.entry.brand) ? 1.3 : 1.7) + (lexicon.canGoOn(claim.key) ? 0.6 : 0);
-    const ratios = (claim.pieces ?? [claim]).map(({ key, support }) => {
-      const against = sightings.reduce(
-        (sum, one) => sum + one.weight * objection(claim, key, one, lexicon),
-        0,
-      );
-      return support / (needed + RIVAL_WEIGHT * against);
-    });
+    const ratios = (claim.pieces ?? [claim]).map(
+      ({ key, support }) => support / (needed + RIVAL_WEIGHT * opposition(claim, key, sightings, lexicon)),
+    );
     const confidence = calibrated(Math.min(...ratios));
     return { entry: claim.entry, confidence: confidence * (isDoubtful(claim) ? DOUBTFUL : 1) };
   });

@@ -29,10 +29,14 @@ export interface Sighting {
 const MAX_PHRASE_WORDS = 7;
 const UNIT = /^(KN|KGF?|NM|RPM|R|MIN|MPA|BAR|MM|HZ|KW)\d?$/;
 const RATING = /^([A-Z]?MAX|SPEED|INPUT|PULL|MASS|SERIAL|NO|ID)(\d.*)?$/;
+/** What is left of a rating whose words ran together or lost a letter. */
+const GLUED_RATING = /\d(M1N1|RPM|KGF|KN)|PEED|NPUT/;
 // «S/N 10» is the start of a serial number.
 const SERIAL_LABEL = /\b[S5] ?\/ ?N/;
 // The «П» after a GOST code comes out as a ninth digit, or as two.
 const ACCURACY_CLASS = /(?<=7[12]0\d-\d{4})([017]|1[17])\b/;
+// Which size a spindle nose is does not matter, so it may be misread as a letter.
+const SPINDLE_NOSE = /(?<=\d\d ?)A[BEGS]$/;
 // «Ø» comes out as a zero.
 const DIAMETER_SIGN = /^0(?=[1-9]\d\d(\d\d)?$)/;
 
@@ -62,24 +66,16 @@ function phrasesOf(words: Word[], lexicon: Lexicon): Phrase[] {
       if (!continues(words[to - 1], words[to])) phrases.push(phraseOf(words, from, to, lexicon));
     }
   }
-  return phrases.filter(({ nextWord }) => !UNIT.test(nextWord));
-}
-
-/** Puts right the signs that look alike, where their neighbours tell which is meant. */
-function withLookAlikes(text: string): string {
-  return text
-    .replace(/\b5(?=[A-Z])|(?<=[A-Z] ?-?)5(?=[A-Z]|-| [A-Z])/g, 'S')
-    .replace(/(?<=\b|[A-Z]\d)8(?=-\d)/g, 'B')
-    .replace(/Z/g, '2')
-    .replace(/Q/g, '0');
+  return phrases.filter(({ key, nextWord }) => !UNIT.test(nextWord) && !GLUED_RATING.test(key));
 }
 
 /** A line's words, mended unless only the line as read names a chuck. */
 function wordsIn(text: string, lexicon: Lexicon): Word[] {
-  const plain = text.replace(SERIAL_LABEL, ' SERIAL').replace(ACCURACY_CLASS, '');
-  const mended = lexicon.mend(plain);
-  const versions = [mended, plain, withLookAlikes(mended)].map(wordsOf);
-  return versions.find((words) => lexicon.names.mentions(words).length > 0) ?? versions[0]!;
+  const plain = text.replace(SERIAL_LABEL, ' SERIAL').replace(ACCURACY_CLASS, '').replace(SPINDLE_NOSE, 'A8');
+  const mended = wordsOf(lexicon.mend(plain));
+  const namesChuck = (words: Word[]): boolean => lexicon.names.mentions(words).length > 0;
+  if (namesChuck(mended)) return mended;
+  return [wordsOf(plain), lexicon.mendLookAlikes(mended)].find(namesChuck) ?? mended;
 }
 
 export function sightingsOf({ guesses, clarity }: Reading, lexicon: Lexicon): Sighting[] {

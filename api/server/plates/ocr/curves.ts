@@ -123,6 +123,23 @@ export function joinWords(words: Curve[], step: number): Curve[] {
   return lines;
 }
 
+/** How far a point lies from a curve, in the curve's thicknesses. */
+export function distanceTo(curve: Curve, { x, y }: Point): number {
+  let nearest = Infinity;
+  for (let along = 0; along <= curve.length; along += curve.thickness / 2) {
+    const place = curve.at(along);
+    nearest = Math.min(nearest, Math.hypot(place.x - x, place.y - y));
+  }
+  return nearest / curve.thickness;
+}
+
+export const middleOf = (curve: Curve): ReturnType<Curve['at']> => curve.at(curve.length / 2);
+
+/** Whether `part` lies wholly on `line`. */
+export function liesOn(part: Curve, line: Curve): boolean {
+  return [...endsOf(part), middleOf(part)].every((point) => distanceTo(line, point) < 0.9);
+}
+
 /** Whether two curves are the same stretch of the same line. */
 export function coincide(first: Curve, second: Curve): boolean {
   const size = Math.max(first.thickness, second.thickness);

@@ -1,4 +1,5 @@
-import { fitCurve, joinWords, type Curve, type Point } from './curves';
+import { fitCurve, joinWords, middleOf, type Curve, type Point } from './curves';
+import type { Frame } from './framing';
 import type { Models } from './models';
 import { blank, evenLight, type Picture, type Pyramid } from './picture';
 
@@ -16,10 +17,12 @@ export interface Look extends Point {
 const CLOSE_LOOK = { width: 416, height: 224, isClose: true };
 /** The detector does best on lines whose core is about this many pixels thick. */
 const BEST_THICKNESS = 8;
+/** A closer look shows only blur. */
+const FINEST_STEP = 0.45;
 
-/** The whole photo, with as many pixels as a square of this side. Turned, it loses its corners. */
-export function wholeLook(photo: Pyramid, side: number, degrees: number): Look {
-  const { width, height } = photo;
+/** A whole frame, with as many pixels as a square of this side. Turned, it loses its corners. */
+export function wholeLook(frame: Frame, side: number, degrees: number): Look {
+  const { width, height } = frame;
   const angle = (degrees * Math.PI) / 180;
   const step = Math.sqrt(width * height) / side;
   const sideOf = (along: number, across: number): number => {
@@ -27,9 +30,7 @@ export function wholeLook(photo: Pyramid, side: number, degrees: number): Look {
     return 32 * Math.max(1, Math.round(Math.min(2 * side, pixels) / 32));
   };
   return {
-    photo,
-    x: width / 2,
-    y: height / 2,
+    ...frame,
     angle,
     step,
     width: sideOf(width, height),
@@ -38,9 +39,14 @@ export function wholeLook(photo: Pyramid, side: number, degrees: number): Look {
 }
 
 /** The surroundings of a line, turned level: its neighbours and its own lost ends are easiest to find so. */
-export function closeLook(photo: Pyramid, curve: Curve): Look {
-  const { x, y, dx, dy } = curve.at(curve.length / 2);
-  return { photo, x, y, angle: Math.atan2(dy, dx), step: curve.thickness / BEST_THICKNESS, ...CLOSE_LOOK };
+export function closeLook(photo: Pyramid, curve: Curve, zoom: number): Look {
+  const { x, y, dx, dy } = middleOf(curve);
+  const step = Math.max(
+    curve.thickness / BEST_THICKNESS / zoom,
+    (1.2 * curve.length) / CLOSE_LOOK.width,
+    FINEST_STEP,
+  );
+  return { photo, x, y, angle: Math.atan2(dy, dx), step, ...CLOSE_LOOK };
 }
 
 /** Whether a close look shows most of what another would. */
@@ -53,6 +59,7 @@ export function covers(look: Look, other: Look): boolean {
 const CORE = 0.3;
 const MIN_BLOB_PIXELS = 12;
 const MIN_BLOB_SCORE = 0.5;
+const MIN_LINE_PIXELS = 11;
 const MAX_BLOBS = 120;
 
 /** The connected spots of a probability map that are likely to be text. It wipes the map. */
@@ -105,6 +112,8 @@ export async function findLines(models: Models, look: Look): Promise<Curve[]> {
       return !look.isClose || Math.abs(along) < width / 2 - BEST_THICKNESS;
     });
   return joinWords(words, step)
-    .filter((curve) => curve.length > 1.7 * curve.thickness && isWhole(curve))
+    .filter(
+      (curve) => curve.length > Math.max(1.7 * curve.thickness, MIN_LINE_PIXELS * step) && isWhole(curve),
+    )
     .sort((a, b) => b.thickness - a.thickness);
 }

@@ -9,10 +9,16 @@ export function blank(width: number, height: number): Picture {
   return { data: new Float32Array(width * height), width, height };
 }
 
+/** `Math.min` and `Math.max` are slower on fractions, and this runs for every pixel. */
+export function clamp(value: number, least: number, most: number): number {
+  if (value > most) value = most;
+  return value < least ? least : value;
+}
+
 /** The value between pixel centres. Outside the picture its edge goes on. */
 export function valueAt({ data, width, height }: Picture, x: number, y: number): number {
-  const inX = Math.max(0, Math.min(width - 1.001, x - 0.5));
-  const inY = Math.max(0, Math.min(height - 1.001, y - 0.5));
+  const inX = clamp(x - 0.5, 0, width - 1.001);
+  const inY = clamp(y - 0.5, 0, height - 1.001);
   const left = inX | 0;
   const top = inY | 0;
   const at = top * width + left;
@@ -88,7 +94,7 @@ export function evenLight(picture: Picture, radius: number, noise: number): Pict
   for (let at = 0; at < data.length; at++) even.data[at] = Math.abs(data[at]! - mean[at]!);
   const contrast = boxBlur(even, radius).data;
   for (let at = 0; at < data.length; at++) {
-    even.data[at] = Math.max(-1, Math.min(1, (data[at]! - mean[at]!) / (3 * (contrast[at]! + noise))));
+    even.data[at] = clamp((data[at]! - mean[at]!) / (3 * (contrast[at]! + noise)), -1, 1);
   }
   return even;
 }

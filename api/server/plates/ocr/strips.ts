@@ -32,7 +32,7 @@ export function cutStrip(photo: Pyramid, curve: Curve, cut: Cut): Picture {
     }
   }
   for (let pass = 0; pass < cut.blur; pass++) strip = boxBlur(strip, 1);
-  return evenLight(strip, 20, 1);
+  return evenLight(strip, 14, 1);
 }
 
 export function upsideDown(strip: Picture): Picture {
@@ -42,7 +42,7 @@ export function upsideDown(strip: Picture): Picture {
 const ORIENTATION_WIDTH = 192;
 
 /** The middle of a strip, at the size that the orientation classifier takes. */
-export function middleOf({ data, width, height }: Picture): Picture {
+export function orientationSample({ data, width, height }: Picture): Picture {
   const middle = blank(ORIENTATION_WIDTH, height);
   const kept = Math.min(width, ORIENTATION_WIDTH);
   for (let row = 0, from = (width - kept) >> 1; row < height; row++, from += width) {
