@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react';
+import type { AttachedPhoto } from '@/api/client/chat-draft';
 import type { ChuckFacts } from '@/api/contract/chucks';
 import { Button, Chip, Notice, Row, Section } from '@/components/ui';
 import type { ChuckRef } from '@/utils/fit/chuck';
@@ -11,9 +12,11 @@ const FEW_OPTIONS = 3;
 /** Asks only what tells the possible mountings apart, and shows their drawings once few are left. */
 export function BlankQuestions({
   facts,
+  photo,
   onMeasured,
 }: {
   facts: ChuckFacts;
+  photo?: AttachedPhoto;
   onMeasured(measured: ChuckRef): void;
 }): ReactNode {
   const [answers, setAnswers] = useState<Partial<Record<FitKey, string>>>({});
@@ -57,7 +60,7 @@ export function BlankQuestions({
       <Button
         variant="link"
         label="Ничего не совпало: спросить менеджера"
-        onPress={() => askAboutChuck(facts.title)}
+        onPress={() => askAboutChuck(facts.title, photo)}
       />
     </>
   );

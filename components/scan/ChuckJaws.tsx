@@ -42,7 +42,7 @@ function Jaws({
         const jaws = items.filter(isJaw);
         // The notice speaks for the whole list, so it is as sure as the least sure jaw.
         const leastSure = jaws.find(({ fit }) => fit === 'check') ?? jaws[0];
-        if (!leastSure?.fit) return <BlankQuestions facts={facts} onMeasured={onMeasured} />;
+        if (!leastSure?.fit) return <BlankQuestions facts={facts} photo={photo} onMeasured={onMeasured} />;
         return (
           <>
             <FitNotice fit={leastSure.fit} product={leastSure} />

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
 import { favouriteRoutes } from '@/api/contract/favourites';
 import { notificationRoutes } from '@/api/contract/notifications';
+import { priceListRoutes } from '@/api/contract/price-lists';
 import { productRoutes } from '@/api/contract/products';
 import { shopForThisFile } from '@/tests/support/shop-for-file';
 import { products } from '../catalog/tables';
@@ -12,7 +13,7 @@ const unused = (await shop.guest.call(productRoutes.listProducts)).items;
 /** A buyer with one favourite at 5,000 ₽, added at noon on 11 January. */
 async function watch({ onHand = 5, optsIn = true } = {}) {
   shop.clock.set('2027-01-11T12:00+03:00');
-  const [buyer, { id }] = [await shop.signIn(), unused.pop()!];
+  const [buyer, { id, sku }] = [await shop.signIn(), unused.pop()!];
   const change = (values) => shop.db.update(products).set(values).where(eq(products.id, id));
   await change({ priceKopecks: 5000_00, onHand });
   await buyer.call(favouriteRoutes.addFavourite, { params: { productId: id } });
@@ -28,7 +29,7 @@ async function watch({ onHand = 5, optsIn = true } = {}) {
     const { items } = await buyer.call(notificationRoutes.listNotifications);
     return items.map(({ title }) => title.replace(/\s/g, ' ').replace(/ вместо.*/, '')).reverse();
   }
-  return { buyer, id, at };
+  return { buyer, id, sku, at };
 }
 
 const cheaper = (thousands: string) => `Цена снизилась: ${thousands} 000 ₽`;
@@ -87,6 +88,13 @@ describe('returned stock', () => {
     await at('11 22:00', { onHand: 2 });
     expect(await at('12 09:00', { onHand: 0 })).toEqual([]);
   });
+});
+
+it('tells of both when they come in a price list', async () => {
+  const { sku, at } = await watch({ onHand: 0 });
+  const file = Buffer.from(`Артикул;Цена;Остаток\n${sku};4000;7`);
+  await (await shop.signInManager()).call(priceListRoutes.importPriceList, { file, query: { apply: true } });
+  expect((await at('11 12:01')).sort()).toEqual(['Снова в наличии', cheaper('4')]);
 });
 
 it('tells nothing to a buyer who has not opted in', async () => {

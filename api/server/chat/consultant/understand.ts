@@ -8,6 +8,7 @@ import { goodsWordOf, readWish } from './wish';
 // A longer message is a letter, and a person should read it.
 const MAX_WORDS = 60;
 const MAX_NAME_WORDS = 6;
+const MAX_MODELS = 8;
 
 const wordsOf = (text: string): string[] => text.match(/[\p{L}\d]+(?:[-./][\p{L}\d]+)*/gu) ?? [];
 
@@ -19,7 +20,7 @@ function takeModels(
   const words = text.replace(/[,;:!?()](?!\d)/g, '$& ').split(/\s+/);
   const modelIds: string[] = [];
   let isDenied = false;
-  for (const model of names.find(text)) {
+  for (const model of names.find(text).slice(0, MAX_MODELS)) {
     const spans = Array.from({ length: MAX_NAME_WORDS }, (_none, extra) =>
       words.map((_word, from) => [from, from + extra + 1] as const),
     ).flat();
