@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 import { ApiError, errorReply } from '@/api/contract/errors';
 import { routeUrl, type Route, type RouteInput, type RouteOutput } from '@/api/contract/route';
@@ -29,9 +30,15 @@ export class NoAnswerError extends Error {
 /** Being online means that our own server answers. */
 export const useIsOnline = create<boolean>(() => true);
 
+const SERVER_URL =
+  Platform.OS === 'web' ? '' : (process.env.EXPO_PUBLIC_SERVER_URL ?? '').replace(/\/+$/, '');
+
+/** False for a phone app that was built without EXPO_PUBLIC_SERVER_URL. */
+export const HAS_SERVER_ADDRESS = Platform.OS === 'web' || SERVER_URL !== '';
+
 /** The full address of a link that the server gave. The website is served by the server itself. */
 export function serverUrl(link: string): string {
-  return link.startsWith('/') ? (process.env.EXPO_PUBLIC_SERVER_URL ?? '') + link : link;
+  return link.startsWith('/') ? SERVER_URL + link : link;
 }
 
 export function messageOf(error: unknown): string {

@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { setLineQty, useCart, usePendingEdits } from '@/api/client/cart';
-import { useRouteQuery } from '@/api/client/queries';
+import { invalidate, useRouteQuery } from '@/api/client/queries';
 import { useIsOnline } from '@/api/client/transport';
-import type { CartLineView } from '@/api/contract/cart';
+import { cartRoutes, type CartLineView } from '@/api/contract/cart';
 import { pointsRoutes } from '@/api/contract/points';
 import { unitOf } from '@/api/contract/products';
 import {
@@ -69,6 +69,8 @@ function Line({ line }: { line: CartLineView }): ReactNode {
 export default function CartScreen(): ReactNode {
   const cart = useCart();
   const isOnline = useIsOnline();
+  // The tab stays mounted, and the cart may have changed on the website since it was last shown.
+  useFocusEffect(useCallback(() => void invalidate(cartRoutes.getCart), []));
   const [wanted, setWanted] = useState(0);
   const subtotal = cart.data?.subtotalKopecks ?? 0;
   const max = maxPoints(subtotal, useRouteQuery(pointsRoutes.getPoints).data?.balance ?? 0);

@@ -10,7 +10,7 @@ import { useCrashReports } from '@/api/client/crash-reports';
 import { keepShellOffline } from '@/api/client/offline-shell';
 import { restoreSession, useSession } from '@/api/client/session';
 import { useConnectionWatch, useShop } from '@/api/client/shop';
-import { useIsOnline } from '@/api/client/transport';
+import { HAS_SERVER_ADDRESS, useIsOnline } from '@/api/client/transport';
 import { BiometricGate } from '../account/Biometrics';
 import { CartNoticeWatch } from '../cart/CartNotices';
 import { InboxOnly } from '../chat/InboxOnly';
@@ -43,7 +43,7 @@ function StatusStrips(): ReactNode {
         <Row role="alert" justify="center" padding="xs" style={{ backgroundColor: warning }}>
           <Icon name="offline" color="surface" small />
           <Text variant="smallStrong" color="surface">
-            Нет связи
+            {HAS_SERVER_ADDRESS ? 'Нет связи' : 'Приложение собрано без адреса сервера'}
           </Text>
         </Row>
       )}
@@ -69,9 +69,11 @@ export function AppFrame(): ReactNode {
         {isReady && (hasFonts || fontError) && (
           <>
             <StatusStrips />
-            <Routes screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }} />
-            <CartNoticeWatch />
-            <Overlays />
+            <View style={{ flex: 1 }}>
+              <Routes screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }} />
+              <CartNoticeWatch />
+              <Overlays />
+            </View>
             <NotificationWatch />
             <InboxOnly />
             <BiometricGate />

@@ -19,7 +19,7 @@ interface SheetProps {
 /** Rises from the bottom of a phone, and stands in the middle of a desktop. */
 export function Sheet({ title, visible, onClose, footer, children }: SheetProps): ReactNode {
   const { background, scrim } = useColors();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const justifyContent = useIsWide() ? 'center' : 'flex-end';
   return (
     <Modal transparent visible={visible} onRequestClose={onClose} aria-label={title}>
@@ -44,7 +44,7 @@ export function Sheet({ title, visible, onClose, footer, children }: SheetProps)
             </Stack>
           )}
         </View>
-        <ToastHost />
+        <ToastHost top={top} />
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,7 +1,6 @@
 import { Portal, PortalHost } from '@rn-primitives/portal';
 import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { Button } from './buttons';
 import { Row } from './layout';
@@ -25,9 +24,8 @@ export function toast(message: string, action?: Toast['action']): void {
 }
 
 /** A place for toasts. A sheet covers the whole app, so each has its own, and the latest one is used. */
-export function ToastHost(): ReactNode {
+export function ToastHost({ top = 0 }: { top?: number }): ReactNode {
   const name = useId();
-  const { top } = useSafeAreaInsets();
   useEffect(() => {
     useHosts.setState((hosts) => [...hosts, name], true);
     return () => useHosts.setState((hosts) => hosts.filter((host) => host !== name), true);

@@ -152,6 +152,18 @@ test('known bug 4: a guest’s cart is summed in once, and a shortage is flagged
   expect(await cartOf(buyer)).toEqual({ [sku]: 5 });
 });
 
+test('the phone and the website show one cart, and quick taps all count', async ({ page, shop, buyer }) => {
+  const { id, sku } = await addProduct(shop);
+  await page.goto('/cart');
+  await expect(shown(page, 'Корзина пуста')).toBeVisible();
+  await openTab(page, 'Главная');
+  await putInCart(buyer, id, 2);
+  await openTab(page, 'Корзина');
+  await button(page, /^Больше/).click({ clickCount: 3 });
+  await expect(field(page, `Количество, ${sku}`)).toHaveValue('5');
+  await expect.poll(() => cartOf(buyer)).toEqual({ [sku]: 5 });
+});
+
 test('known bug 13: nothing of one buyer reaches the next', async ({ page, shop, buyer: first }) => {
   const product = await addProduct(shop);
   await putInCart(first, product.id);

@@ -37,7 +37,7 @@ async function see(atMs: number, ...codes: string[]) {
   await act(async () => mockScanner.onBarcodeScanned(codes.map((rawValue) => ({ rawValue }))));
 }
 const added = () => jest.mocked(addToCart).mock.calls.map(([[{ product }]]) => product.sku);
-const chooseMulti = () => fireEvent(screen.getByRole('switch'), 'valueChange', true);
+const chooseMulti = () => fireEvent.press(screen.getByRole('switch'));
 
 beforeEach(async () => {
   jest.clearAllMocks();
