@@ -23,7 +23,7 @@ async function putInCartAgain(lines: OrderLine[]): Promise<void> {
     ...{ qty, chuck },
     product: await call(productRoutes.getProduct, { params: { id }, query: chuck ?? {} }),
   }));
-  await addToCart(await Promise.all(additions));
+  addToCart(await Promise.all(additions));
 }
 
 export function OrderRequests({ order }: { order: Order }): ReactNode {
