@@ -49,6 +49,12 @@ export function screwFits(
   return reach !== null && length <= reach && reach - length <= MAX_TIP_GAP_MM;
 }
 
+export function spansChuck(ring: { chuckMinMm?: Known; chuckMaxMm?: Known }, { diameterMm }: Chuck): boolean {
+  return (
+    diameterMm !== null && diameterMm >= (ring.chuckMinMm ?? NaN) && diameterMm <= (ring.chuckMaxMm ?? NaN)
+  );
+}
+
 // A pin must enter the counterbore, and not rattle in it.
 const MAX_PIN_PLAY_MM = 2;
 
@@ -59,12 +65,10 @@ export function fixtureFits(
 ): boolean {
   // An unknown size is NaN, which passes no comparison.
   const play = (jaw.sizes.counterboreMm ?? NaN) - (ring.pinMm ?? NaN);
-  const diameter = chuck.diameterMm ?? NaN;
   return (
     jaw.type !== 'hardened' &&
     ring.jawCount === chuck.jawCount &&
-    diameter >= (ring.chuckMinMm ?? NaN) &&
-    diameter <= (ring.chuckMaxMm ?? NaN) &&
+    spansChuck(ring, chuck) &&
     play >= 0 &&
     play <= MAX_PIN_PLAY_MM
   );

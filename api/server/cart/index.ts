@@ -74,9 +74,10 @@ async function applyEdit(
 export async function registerCart(platform: Platform, { fitment }: { fitment: Fitment }): Promise<Cart> {
   const { http, db, clock, jobs } = platform;
 
-  async function present(stored: StoredLine[]): Promise<CartView> {
-    // Taken after the lines were read, the shelf knows all their products.
-    const shelf = await fitment.shelf();
+  async function present(stored: StoredLine[], earlier?: Shelf): Promise<CartView> {
+    // Only a shelf that is taken after the lines were read is sure to know all their products.
+    const knowsAll = earlier && stored.every(({ productId }) => earlier.catalog.find(productId));
+    const shelf = knowsAll ? earlier : await fitment.shelf();
     const lines = shelf.describe(
       stored.map(({ productId, qty, chuck }) => ({
         productId,
@@ -114,7 +115,7 @@ export async function registerCart(platform: Platform, { fitment }: { fitment: F
       if (conflicts.length > 0) await tx.update(cartAdditions).set({ conflicts }).where(addition);
       return { lines, conflicts };
     });
-    return { conflicts: changed.conflicts, ...(await present(changed.lines)) };
+    return { conflicts: changed.conflicts, ...(await present(changed.lines, shelf)) };
   }
 
   http.handle(cartRoutes.getCart, async ({ user }) => present(await readLines(db, user.id)));

@@ -17,6 +17,20 @@ async function isListed({ id }, query = {}) {
   return items.some((item) => item.id === id);
 }
 
+it.runIf(POSTGRES_URL)('reads every product again after a lost connection, as a restore needs', async () => {
+  const product = await addProduct(shop);
+  await page(product);
+  await db.transaction(async (tx) => {
+    await tx.execute(sql`set local session_replication_role = replica`);
+    await edit(product, { priceKopecks: 3 }, tx);
+  });
+  expect((await page(product)).priceKopecks).toBe(product.priceKopecks);
+  await db.execute(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query ~* '^listen|pg_listening_channels' and pid <> pg_backend_pid()`);
+  await expect.poll(async () => (await page(product)).priceKopecks, { timeout: 60_000 }).toBe(3);
+});
+
 describe('the catalog in memory, at the very next request', () => {
   it('shows a price written in plain SQL', async () => {
     const product = await addProduct(shop);

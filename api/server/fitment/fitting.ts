@@ -1,5 +1,5 @@
 import { isJaw } from '@/api/contract/products';
-import { fixtureFits, nutFits, screwFits } from '@/utils/fit/accessories';
+import { fixtureFits, nutFits, screwFits, spansChuck } from '@/utils/fit/accessories';
 import { fitOf, type Fit, type Jaw } from '@/utils/fit/jaws';
 import type { ProductRow } from '../catalog/tables';
 import type { KnownChuck } from './register';
@@ -45,7 +45,5 @@ export function oneOfEachShape(rows: readonly ProductRow[]): ProductRow[] {
 export function couldServe(row: ProductRow, chuck: KnownChuck): boolean {
   if (row.type === 'tnut') return nutFits(row, chuck);
   if (row.type === 'screw') return row.bolt === chuck.bolt;
-  const { chuckMinMm = NaN, chuckMaxMm = NaN } = row.sizes;
-  const diameter = chuck.diameterMm ?? NaN;
-  return row.type === 'boring_fixture' && chuckMinMm <= diameter && diameter <= chuckMaxMm;
+  return row.type === 'boring_fixture' && spansChuck(row.sizes, chuck);
 }
