@@ -62,7 +62,7 @@ function BuyerChat({ id }: { id: string }): ReactNode {
   );
   return (
     <Screen title={TITLE} actions={action} scroll={false}>
-      <Stack role="status" gap="none">
+      <Stack role="status" padding={thread?.state === 'escalated' ? 'sm' : 'none'}>
         {thread && <Waiting {...thread} />}
       </Stack>
       <ErrorNotice error={setMode.error} />

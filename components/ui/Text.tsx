@@ -12,9 +12,17 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'text', align, grow, style, ...rest }: Props): ReactNode {
   const look = { color: useColors()[color], textAlign: align, flexShrink: 1 };
+  // Inter's tabular figures also widen the hyphen, which pulls «B-208» apart.
+  const isTabular = ![rest.children].flat().some((part) => typeof part === 'string' && part.includes('-'));
   return (
     <NativeText
-      style={[typography[variant], look, { fontVariant: ['tabular-nums'] }, grow && { flex: 1 }, style]}
+      style={[
+        typography[variant],
+        look,
+        isTabular && { fontVariant: ['tabular-nums'] },
+        grow && { flex: 1 },
+        style,
+      ]}
       {...rest}
     />
   );

@@ -1,4 +1,5 @@
 import { Portal, PortalHost } from '@rn-primitives/portal';
+import { useSegments } from 'expo-router';
 import { useEffect, useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
@@ -26,12 +27,15 @@ export function toast(message: string, action?: Toast['action']): void {
 /** A place for toasts. A sheet covers the whole app, so each has its own, and the latest one is used. */
 export function ToastHost({ top = 0 }: { top?: number }): ReactNode {
   const name = useId();
+  const [group] = useSegments();
+  // Over the title and clear of the back button, so that it never hides a screen's main action.
+  const place = { top: top + space.xs, left: group === '(tabs)' ? space.sm : size.target };
   useEffect(() => {
     useHosts.setState((hosts) => [...hosts, name], true);
     return () => useHosts.setState((hosts) => hosts.filter((host) => host !== name), true);
   }, [name]);
   return (
-    <View role="status" aria-live="polite" style={[styles.host, { top: top + space.xs }]}>
+    <View role="status" aria-live="polite" style={[styles.host, place]}>
       <PortalHost name={name} />
     </View>
   );
@@ -39,7 +43,7 @@ export function ToastHost({ top = 0 }: { top?: number }): ReactNode {
 
 export function CurrentToast(): ReactNode {
   const [shown, hostName] = [useToast(), useHosts((hosts) => hosts.at(-1))];
-  const { chrome, chromeLine } = useColors();
+  const { chrome, accent } = useColors();
   useEffect(() => {
     const timer = shown && setTimeout(hideToast, TOAST_MS);
     return () => clearTimeout(timer ?? undefined);
@@ -47,7 +51,7 @@ export function CurrentToast(): ReactNode {
   if (!shown) return null;
   return (
     <Portal name="toast" hostName={hostName}>
-      <Row key="toast" style={[styles.toast, { backgroundColor: chrome, borderColor: chromeLine }]}>
+      <Row key="toast" style={[styles.toast, { backgroundColor: chrome, borderColor: accent }]}>
         <Text variant="small" color="onChrome" grow>
           {shown.message}
         </Text>
@@ -67,10 +71,8 @@ export function CurrentToast(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  // Over the title and clear of the back button, so that it never hides a screen's main action.
   host: {
     position: 'absolute',
-    left: size.target,
     right: space.sm,
     alignItems: 'flex-end',
     pointerEvents: 'box-none',

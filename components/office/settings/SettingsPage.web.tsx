@@ -68,12 +68,14 @@ export default function SettingsPage(): ReactNode {
                 labels={{ email: 'Почта, с которой входит покупатель', days: 'Дней отсрочки (0 — отменить)' }}
                 initial={{ email: '', days: '' }}
               >
-                <Facts
-                  items={deferrals.map(({ email, deferralDays }) => ({
-                    label: email,
-                    value: `${deferralDays} дн.`,
-                  }))}
-                />
+                {deferrals.length > 0 && (
+                  <Facts
+                    items={deferrals.map(({ email, deferralDays }) => ({
+                      label: email,
+                      value: `${deferralDays} дн.`,
+                    }))}
+                  />
+                )}
               </SettingsForm>
               <SettingsForm
                 title="Условия продажи"
