@@ -64,19 +64,26 @@ async function readWebsite(url: string): Promise<string[]> {
   return [...addresses];
 }
 
+// As docs/operating.md advises, since an older npm ignores `allowScripts` while it builds from git.
+const isOldNpm = (await run('npm', ['--version'])).stdout.localeCompare('11.19', 'en', { numeric: true }) < 0;
+
 test.for([
-  ['a git URL', commit],
-  ['the packed file', pack],
-] as const)('a plain npm install of %s gives a demo that does the core job', async ([, source]) => {
+  ['a git URL', commit, isOldNpm ? { ONNXRUNTIME_NODE_INSTALL: 'skip' } : {}],
+  ['the packed file', pack, {}],
+] as const)('a plain npm install of %s gives a demo that does the core job', async ([, source, advised]) => {
   const cwd = temporaryFolder();
   writeFileSync(path.join(cwd, 'package.json'), '{}');
-  await run('npm', ['install', '--prefer-offline', await source()], { cwd, env });
+  await run('npm', ['install', '--prefer-offline', await source()], { cwd, env: { ...env, ...advised } });
   expect(existsSync(path.join(cwd, 'node_modules/react-native'))).toBe(false);
 
   const { stdout: help } = await run('npx', ['--no', '--', 'jaw-shop', '--help'], { cwd, env });
   expect(help).toMatch(/^Usage: jaw-shop[^]+demo[^]+serve/);
 
-  const demo = await startServer('npx', ['--no', 'jaw-shop', 'demo'], { cwd, env: { ...env, PORT: '0' } });
+  const demo = await startServer('npx', ['--no', 'jaw-shop', 'demo'], {
+    cwd,
+    detached: true,
+    env: { ...env, PORT: '0' },
+  });
   const files = await readWebsite(demo.url);
   expect(files.filter((address) => /\.(ttf|woff2)$/.test(address))).not.toEqual([]);
 

@@ -32,7 +32,7 @@ export function temporaryFolder(): string {
 
 /** A program that keeps running until it is stopped, or the file's tests end. */
 export function startProgram(file: string, args: string[], options: SpawnOptions) {
-  const child = spawn(file, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'], detached: true });
+  const child = spawn(file, args, { ...options, stdio: ['ignore', 'pipe', 'pipe'] });
   let output = '';
   let hasEnded = false;
   for (const stream of [child.stdout!, child.stderr!])
@@ -42,9 +42,10 @@ export function startProgram(file: string, args: string[], options: SpawnOptions
     () => (hasEnded = true),
   );
 
-  /** Signals its whole group, as a terminal does. Gives the exit code. */
+  /** Gives the exit code. A `detached` program is signalled with its children, as by a terminal. */
   function stop(signal: NodeJS.Signals) {
-    if (child.pid && child.exitCode === null && child.signalCode === null) process.kill(-child.pid, signal);
+    if (child.pid && child.exitCode === null && child.signalCode === null)
+      process.kill(options.detached ? -child.pid : child.pid, signal);
     return ended;
   }
   atTheEnd(() => stop('SIGKILL'));
