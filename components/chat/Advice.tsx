@@ -20,33 +20,39 @@ export function Advice({ message: { products, chuck, choices }, width, onChoose 
   const cardWidth = products.length > 1 ? width - space.xl : width;
   const openChuck = (): void =>
     router.push({ pathname: chuckKey(chuck) ? '/chuck/jaws' : '/chuck/measure', params: { ...chuck } });
+  const answers =
+    onChoose &&
+    choices.map((choice) => (
+      <Button key={choice} variant="secondary" label={choice} onPress={() => onChoose(choice)} />
+    ));
+  if (products.length === 0) {
+    return (
+      <Row wrap gap="xs">
+        {answers}
+        {chuck && <Button variant="link" label="Подобрать по чертежу" onPress={openChuck} />}
+      </Row>
+    );
+  }
+  // Two rows that scroll sideways keep the consultant's words, which name the chuck, in view on a small phone.
+  const row = {
+    horizontal: true,
+    style: { width },
+    contentContainerStyle: { gap: space.sm },
+    keyboardShouldPersistTaps: 'handled',
+  } as const;
   return (
     <>
-      {products.length > 0 && (
-        <ScrollView horizontal style={{ width }} contentContainerStyle={{ gap: space.sm }}>
-          {products.map((product) => (
-            <Stack key={product.id} style={{ width: cardWidth }}>
-              <ProductRow product={product} chuck={chuck} />
-            </Stack>
-          ))}
-        </ScrollView>
-      )}
-      {chuck && (
-        <Row>
-          <Button
-            variant="link"
-            label={products.length > 0 ? 'Все кулачки для этого патрона' : 'Подобрать по чертежу'}
-            onPress={openChuck}
-          />
-        </Row>
-      )}
-      {onChoose && choices.length > 0 && (
-        <Row wrap gap="xs">
-          {choices.map((choice) => (
-            <Button key={choice} variant="secondary" label={choice} onPress={() => onChoose(choice)} />
-          ))}
-        </Row>
-      )}
+      <ScrollView {...row}>
+        {products.map((product) => (
+          <Stack key={product.id} style={{ width: cardWidth }}>
+            <ProductRow product={product} chuck={chuck} />
+          </Stack>
+        ))}
+      </ScrollView>
+      <ScrollView {...row}>
+        {chuck && <Button variant="link" label="Все кулачки" onPress={openChuck} />}
+        {answers}
+      </ScrollView>
     </>
   );
 }

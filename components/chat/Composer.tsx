@@ -9,7 +9,7 @@ import { call } from '@/api/client/session';
 import { serverUrl } from '@/api/client/transport';
 import { MAX_MESSAGE_LENGTH } from '@/api/contract/chat';
 import { fileRoutes } from '@/api/contract/files';
-import { pickFromGallery } from '../scan/camera/photo';
+import { pickFromGallery, takePhoto } from '../scan/camera/photo';
 import { uploadOf } from '../scan/camera/upload';
 import {
   Badge,
@@ -24,7 +24,6 @@ import {
   Text,
   TextField,
 } from '../ui';
-import { takePhoto } from './take-photo';
 
 interface Props {
   threadId: string;

@@ -46,18 +46,18 @@ export default function MessageList({ reader, messages, unsent, onChoose, onShow
     const entry = metadata as Entry;
     if ('unsent' in entry) return <UnsentBubble {...entry.unsent} />;
     const { sender, text, imageUrl } = entry.sent;
+    const isAdvice = sender === 'ai';
     return (
       <>
         <Bubble author={sender === reader ? null : AUTHORS[sender]} text={text} imageUrl={imageUrl} />
-        {reader === 'user' ? (
+        {isAdvice && reader === 'user' && (
           <Advice
             message={entry.sent}
             width={width}
             onChoose={id === entries[0]?.id ? onChoose : undefined}
           />
-        ) : (
-          <AdviceSummary message={entry.sent} />
         )}
+        {isAdvice && reader === 'manager' && <AdviceSummary message={entry.sent} />}
       </>
     );
   }
