@@ -59,8 +59,7 @@ export function fakeServer(role: 'buyer' | 'manager', replies: Record<string, ob
     '/chat/tickets': { ticket: 'ticket' },
   };
   const calls: { path: string; body: unknown }[] = [];
-  process.env.EXPO_PUBLIC_SERVER_URL = 'https://shop.example';
-  Object.assign(globalThis, { WebSocket: FakeSocket });
+  Object.assign(globalThis, { WebSocket: FakeSocket, location: new URL('https://shop.example') });
   FakeSocket.opened = [];
   axios.defaults.adapter = async (config) => {
     const path = config.url!.replace(/^.*?\/api|\?.*$/g, '');
