@@ -1,19 +1,11 @@
 import { afterAll, beforeEach, describe, expect, it } from '@jest/globals';
 import axios, { AxiosError, type AxiosAdapter } from 'axios';
 import { accountRoutes } from '@/api/contract/accounts';
+import { account } from '@/tests/support/account';
 import { queryClient, routeKey } from './queries';
 import { call, restoreSession, signIn, signOut, useSession } from './session';
 import { tokenStore } from './token-store';
 import { NoAnswerError, useIsOnline } from './transport';
-
-const account = {
-  id: '7f1c7a52-58d4-4f0e-9d55-0d2f4c1f6a10',
-  email: 'buyer@zavod.example',
-  displayName: '',
-  role: 'buyer',
-  authProviders: ['email'],
-  createdAt: '2027-01-01T00:00:00.000Z',
-};
 
 type Reply = [status: number, data: unknown];
 const REFUSED: Reply = [401, { code: 'unauthorized', message: 'Войдите' }];

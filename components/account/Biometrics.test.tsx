@@ -10,10 +10,11 @@ import { queryClient } from '@/api/client/queries';
 import { call, restoreSession, signIn, signOut, useSession } from '@/api/client/session';
 import { tokenStore } from '@/api/client/token-store';
 import { accountRoutes } from '@/api/contract/accounts';
+import { account } from '@/tests/support/account';
 import { Overlays } from '../ui';
 import { BiometricGate, BiometricSwitch, offerBiometrics } from './Biometrics';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-router', () => ({ router: { push: jest.fn() }, useSegments: () => [] }));
 jest.mock('@/api/client/device-files', () => ({ removePersonalFiles: jest.fn() }));
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ top: 0, bottom: 0 }) }));
 jest.mock('expo-local-authentication', () => ({
@@ -22,14 +23,6 @@ jest.mock('expo-local-authentication', () => ({
   authenticateAsync: jest.fn(),
 }));
 
-const account = {
-  id: '7f1c7a52-58d4-4f0e-9d55-0d2f4c1f6a10',
-  email: 'buyer@zavod.example',
-  displayName: '',
-  role: 'buyer',
-  authProviders: ['email'],
-  createdAt: '2027-01-01T00:00:00.000Z',
-};
 axios.defaults.adapter = async (config) => {
   const data = { ok: true, accessToken: 'access', refreshToken: 'refresh', account };
   return { status: 200, data, config, statusText: '', headers: {} };

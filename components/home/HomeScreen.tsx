@@ -35,6 +35,12 @@ const SECTIONS: { title: string; rows: ProductType[][] }[] = [
   { title: 'Крепёж и оснастка', rows: [['tnut', 'screw', 'boring_fixture']] },
 ];
 
+const SHORTCUTS = [
+  { icon: 'list', label: 'По модели', path: '/chuck/pick' },
+  { icon: 'ruler', label: 'По замерам', path: '/chuck/measure' },
+  { icon: 'barcode', label: 'Сканировать штрихкод', path: '/scan/barcode' },
+] as const;
+
 function openCatalog(params: { q?: string; type?: ProductType }): void {
   router.navigate({ pathname: '/catalog', params });
 }
@@ -101,27 +107,9 @@ export function HomeScreen(): ReactNode {
       </Stack>
       <Button icon="camera" label="Сфотографировать патрон" onPress={() => router.push('/scan/plate')} />
       <Row wrap>
-        <Button
-          grow
-          variant="onChrome"
-          icon="list"
-          label="По модели"
-          onPress={() => router.push('/chuck/pick')}
-        />
-        <Button
-          grow
-          variant="onChrome"
-          icon="ruler"
-          label="По замерам"
-          onPress={() => router.push('/chuck/measure')}
-        />
-        <Button
-          grow
-          variant="onChrome"
-          icon="barcode"
-          label="Сканировать штрихкод"
-          onPress={() => router.push('/scan/barcode')}
-        />
+        {SHORTCUTS.map(({ path, ...look }) => (
+          <Button key={path} grow variant="onChrome" {...look} onPress={() => router.push(path)} />
+        ))}
       </Row>
     </>
   );

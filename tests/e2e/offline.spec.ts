@@ -73,6 +73,9 @@ test.describe('with the service worker', () => {
     await expect(field(again, `Количество, ${product.sku}`)).toHaveValue('4');
     await expect(button(again, 'Оформить заказ')).toBeDisabled();
     await expectAccessible(again);
+    await openTab(again, 'Чат');
+    await field(again, 'Сообщение консультанту').fill('Есть ли связь?');
+    await expect(button(again, 'Отправить')).toBeDisabled();
     await openTab(again, 'Каталог');
     await expect(shown(again, 'Кулачки сырые')).toBeVisible();
     await again
