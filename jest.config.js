@@ -9,5 +9,6 @@ export default {
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native|@?expo|standard-navigation|@rn-primitives|@sentry|@shopify/flash-list))',
   ],
-  testTimeout: 60_000,
+  // With a cold cache, the first test of a screen waits while React Native is compiled.
+  testTimeout: 240_000,
 };
