@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { releaseSpareMemory } from '../platform/memory';
 import type { Platform } from '../platform/platform';
 import { shareRuns } from '../platform/share-runs';
 import { followChanges, type Snapshot } from './changes';
@@ -20,6 +21,7 @@ export interface Catalog {
 
 // Requests are answered between the batches of a large read.
 const BATCH = 1000;
+const LARGE_READ = 10_000;
 
 function catalogOf(rows: Map<string, ProductRow>): Catalog {
   const filters = createFilters([...rows.values()].sort((one, other) => one.position - other.position));
@@ -67,6 +69,7 @@ export async function openCatalog({ db, broadcast }: Platform): Promise<() => Pr
       for (const row of edited) rows.set(row.id, row);
       catalog = catalogOf(rows);
     }
+    if (productIds.length > LARGE_READ) setImmediate(() => void releaseSpareMemory());
     [seen, gapsSeen] = [snapshot, gapsNow];
     return catalog;
   });

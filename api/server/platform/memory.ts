@@ -1,6 +1,6 @@
 /**
- * Starting up makes V8 grow its heap by some 25 MB, which a quiet server would then hold on to. Only the inspector's
- * kind of collection hands that back. The session is inside the process, and opens no port.
+ * A start or a large read makes V8 grow its heap by tens of megabytes, which a quiet server would then hold on to.
+ * The inspector's kind of collection hands them back. Its session is inside the process, and opens no port.
  */
 export async function releaseSpareMemory(): Promise<void> {
   if (!process.features.inspector) return;
@@ -8,6 +8,6 @@ export async function releaseSpareMemory(): Promise<void> {
   const session = new Session();
   session.connect();
   await session.post('HeapProfiler.collectGarbage');
-  // Node hangs when a session is closed from within its own answer.
+  // Once the inspector has finished giving its answer.
   setImmediate(() => session.disconnect());
 }
