@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { sql } from 'drizzle-orm';
 import { ensureUser } from '@/api/server/accounts/users';
 import { DEMO_MANAGER_EMAIL, openDemo } from '@/api/server/demo';
 import { apiClient } from './api-client';
@@ -28,6 +29,8 @@ export async function startTestShop(variables: Record<string, string | undefined
   );
   const url = await demo.listen();
   const { db, jobs, signer } = demo.platform;
+  // The wall clock would set scheduled jobs off in the middle of a test. Tests call `runScheduled`.
+  await db.execute(sql`delete from pgboss.schedule`);
 
   /** A session without the e-mail step. It outlasts any jump of the clock. */
   async function signIn(email = newEmail()) {
