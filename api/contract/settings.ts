@@ -106,7 +106,15 @@ export const settingsRoutes = {
       limit: z.coerce.number<number>().int().min(1).max(1000).default(100),
     }),
     response: listOf(
-      z.object({ id: z.int(), subject: z.string(), summary: z.string(), manager: z.string(), at: timestamp }),
+      z.object({
+        id: z.int(),
+        subject: z.string(),
+        /** The order or the buyer that the summary leaves unnamed. */
+        about: z.string().nullable(),
+        summary: z.string(),
+        manager: z.string(),
+        at: timestamp,
+      }),
     ),
   }),
 };

@@ -8,6 +8,7 @@ import { placeOrder } from './checkout';
 import { deferralDaysOf } from './credit';
 import { serveDeferrals } from './deferral-routes';
 import { serveOrderDelivery } from './delivery';
+import { serveJournal } from './journal-routes';
 import { serveOffice } from './office-routes';
 import type { Below } from './parts';
 import { presentOrders, readOrder, readPage } from './present';
@@ -36,6 +37,7 @@ export async function registerOrders(platform: Platform, below: Below): Promise<
   );
   serveOffice(parts);
   serveDeferrals(parts);
+  serveJournal(parts);
   serveOrderDelivery(parts);
   scheduleUpkeep(parts);
 }

@@ -38,7 +38,7 @@ export function serveOffice(parts: Parts): void {
       const before = { ...locked, docEmail: await documentAddressOf(tx, locked) };
       const after = await saveOrder(tx, parts, await apply(tx, before));
       for (const { text } of after.timeline.slice(before.timeline.length))
-        await recordChange(tx, manager, `order:${id}`, `Заказ № ${after.number}. ${text}`);
+        await recordChange(tx, manager, `order:${id}`, text);
       return after;
     });
     return onlyRow(await presentOrders(parts, [saved]));

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
+import { accountRoutes } from '@/api/contract/accounts';
 import { companyRoutes } from '@/api/contract/companies';
 import { officeOrderRoutes as office } from '@/api/contract/office-orders';
 import { orderRoutes } from '@/api/contract/orders';
@@ -73,6 +74,7 @@ describe('changing an order', () => {
     });
     expect(items[1]).toMatchObject({
       manager: manager.email,
+      about: `Заказ № ${order.number}`,
       summary: expect.stringContaining('Заказ изменён'),
     });
   });
@@ -232,4 +234,13 @@ describe('closing documents', () => {
       'Счёт',
     ]);
   });
+});
+
+test('the journal names the buyer who got a deferral, until their account is erased', async () => {
+  const buyer = await shop.signIn();
+  await manager.call(office.grantDeferral, { body: { email: buyer.email, days: 14 } });
+  const latest = async () => (await manager.call(settingsRoutes.listChanges)).items[0];
+  expect(await latest()).toMatchObject({ about: buyer.email, summary: 'Отсрочка платежа, дней: 14' });
+  await buyer.call(accountRoutes.eraseAccount);
+  expect(await latest()).toMatchObject({ about: null, summary: 'Отсрочка платежа, дней: 14' });
 });

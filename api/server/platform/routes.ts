@@ -1,4 +1,4 @@
-import { desc, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { DONE } from '@/api/contract/common';
 import { fileRoutes } from '@/api/contract/files';
 import { settingsRoutes } from '@/api/contract/settings';
@@ -7,7 +7,6 @@ import { within } from './deadline';
 import { shopUnavailable } from './errors';
 import { openPhoto, toStoredJpeg } from './photo-decoding';
 import type { Platform } from './platform';
-import { managerChanges } from './tables';
 import { accountErased } from './topics';
 
 const HEALTH_WITHIN_MS = 3000;
@@ -33,7 +32,7 @@ function servePhotos({ http, photos, limits, jobs }: Platform): void {
   jobs.subscribe(accountErased, 'photos', ({ userId }) => photos.removeAllOf(userId));
 }
 
-function serveSettings({ http, db, settings: { seller, tradeTerms, calendar } }: Platform): void {
+function serveSettings({ http, settings: { seller, tradeTerms, calendar } }: Platform): void {
   http.handle(settingsRoutes.getSettings, async () => ({
     seller: await seller.get(),
     tradeTerms: await tradeTerms.get(),
@@ -42,16 +41,6 @@ function serveSettings({ http, db, settings: { seller, tradeTerms, calendar } }:
   http.handle(settingsRoutes.saveSeller, ({ body, user }) => seller.save(body, user));
   http.handle(settingsRoutes.saveTradeTerms, ({ body, user }) => tradeTerms.save(body, user));
   http.handle(settingsRoutes.saveCalendar, ({ body, user }) => calendar.save(body, user));
-
-  http.handle(settingsRoutes.listChanges, async ({ query: { subject, limit } }) => {
-    const changes = await db
-      .select()
-      .from(managerChanges)
-      .where(subject ? eq(managerChanges.subject, subject) : undefined)
-      .orderBy(desc(managerChanges.id))
-      .limit(limit);
-    return { items: changes.map((change) => ({ ...change, at: change.at.toISOString() })) };
-  });
 }
 
 export function servePlatformRoutes(platform: Platform): void {

@@ -18,9 +18,9 @@ export function ChangeLog({ subject }: { subject?: string }): ReactNode {
           ) : (
             <>
               <List>
-                {items.map(({ id, summary, manager, at }) => (
+                {items.map(({ id, about, summary, manager, at }) => (
                   <Stack key={id} padding="md" gap="none">
-                    <Text variant="small">{summary}</Text>
+                    <Text variant="small">{about && !subject ? `${about}. ${summary}` : summary}</Text>
                     <Text variant="caption" color="muted">
                       {formatMoment(at)}, {manager}
                     </Text>
