@@ -21,7 +21,7 @@ export interface Spelling<Entry> {
   entry: Entry;
   key: string;
   breaks: Set<number>;
-  /** Derived by us, and so second to a name that the register holds. */
+  /** Derived by us, and so second to a name of the same brand that the register holds. */
   isVariant: boolean;
 }
 
@@ -84,8 +84,8 @@ export function indexChuckNames<Entry extends NamedChuck>(entries: readonly Entr
         .get(form)
         ?.filter((spelling) => breaks.every((at) => at >= form.length || spelling.breaks.has(at)));
       if (!fitting?.length) continue;
-      const listed = fitting.filter(({ isVariant }) => !isVariant);
-      return listed.length > 0 ? listed : fitting;
+      const listedBy = fitting.filter(({ isVariant }) => !isVariant).map(({ entry }) => entry.brand);
+      return fitting.filter(({ entry, isVariant }) => !isVariant || !listedBy.includes(entry.brand));
     }
     return [];
   }

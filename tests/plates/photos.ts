@@ -1,6 +1,7 @@
 import { indexChuckNames, type NamedChuck } from '@/utils/chuck-names';
 import { photograph, type Shot } from './camera';
 import { drawFace, type Layout, type Technique } from './face';
+import { putInLathe, STICKERS } from './lathe';
 import { FONTS, type Font } from './lettering';
 import { seeded, type Random } from './random';
 import { chuckWording, oneDigitOff, otherWording, type Chuck } from './wording';
@@ -41,8 +42,10 @@ export async function drawChuckPhoto(
   return photograph(face, CLOSE_UP, random);
 }
 
-/** `product` is a maker's small picture of the whole face, on which a long name is split. */
-const KINDS: [Layout | 'product', Technique][] = [
+/** `product` is a maker's small picture, on which a long name is split. `lathe` is the face from afar. */
+type Kind = Layout | 'product' | 'lathe';
+
+const KINDS: [Kind, Technique][] = [
   ['label', 'print'],
   ['block', 'laser'],
   ['block', 'dots'],
@@ -56,10 +59,19 @@ const KINDS: [Layout | 'product', Technique][] = [
   ['product', 'laser'],
 ];
 
-function shotOf(kind: Layout | 'product', dirt: number, random: Random): Shot {
+export const FROM_AFAR: typeof KINDS = [
+  ['lathe', 'laser'],
+  ['lathe', 'stamp'],
+];
+
+function shotOf(kind: Kind, dirt: number, random: Random): Shot {
   const turn = random.chance(0.4) ? random.between(-0.3, 0.3) : random.between(-Math.PI, Math.PI);
   const shot = { ...CLOSE_UP, turn, dirt, slant: random.between(0, 0.35 + 0.35 * dirt) };
   if (kind === 'sectors') return { ...shot, field: random.between(1650, 1900) };
+  if (kind === 'lathe') {
+    const side = random.whole(750, 1400);
+    return { ...shot, width: side, height: side, field: 1700, isCutOut: true };
+  }
   if (kind !== 'product')
     return { ...shot, field: random.between(1000, 1400), aim: kind === 'arc' ? 480 : 0 };
   const side = random.whole(400, 900);
@@ -77,7 +89,7 @@ function shotOf(kind: Layout | 'product', dirt: number, random: Random): Shot {
 /** Photos of every brand in turn. Of each ten, one is an unlisted model and one is not a chuck. */
 export async function* drawPhotos(
   register: NamedChuck[],
-  { seed, fonts, count }: { seed: number; fonts: Font[]; count: number },
+  { seed, fonts, count, kinds = KINDS }: { seed: number; fonts: Font[]; count: number; kinds?: typeof KINDS },
 ): AsyncGenerator<LabelledPhoto> {
   const names = indexChuckNames(register);
   const brands = [...new Set(register.map(({ brand }) => brand))];
@@ -89,7 +101,7 @@ export async function* drawPhotos(
     let chuck: Chuck = listed;
     while (expect === 'unlisted' && names.find(chuck.model).length > 0) chuck = oneDigitOff(listed, random);
 
-    const [kind, technique] = random.pick(KINDS);
+    const [kind, technique] = random.pick(kinds);
     const isProduct = kind === 'product';
     // The brand may be a logo or out of frame, unless the name alone would fit two chucks.
     const hidesBrand = names.find(chuck.model).length < 2 && random.chance(0.15);
@@ -98,9 +110,11 @@ export async function* drawPhotos(
         ? otherWording(chuck, random)
         : chuckWording(chuck, random, { isSplit: isProduct, hidesBrand });
     const wear = random.pick([0.1, 0.5, 0.5, 0.9]);
-    const layout = isProduct ? 'sectors' : kind;
-    const face = await drawFace({ wording, layout, technique, font: random.pick(fonts), wear }, random);
-    const bytes = await photograph(face, shotOf(kind, wear, random), random);
+    const layout = isProduct || kind === 'lathe' ? 'sectors' : kind;
+    const font = random.pick(fonts);
+    const face = await drawFace({ wording, layout, technique, font, wear }, random);
+    const shot = await photograph(face, shotOf(kind, wear, random), random);
+    const bytes = kind === 'lathe' ? await putInLathe(shot, random.pick(STICKERS), font, random) : shot;
     yield { bytes, expect, brand: chuck.brand, model: chuck.model, marking: `${kind}-${technique}` };
   }
 }

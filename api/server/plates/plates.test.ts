@@ -4,7 +4,10 @@ import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { fileRoutes } from '@/api/contract/files';
 import { plateRoutes } from '@/api/contract/plates';
+import { putInLathe, STICKERS } from '@/tests/plates/lathe';
+import { FONTS } from '@/tests/plates/lettering';
 import { drawChuckPhoto } from '@/tests/plates/photos';
+import { seeded } from '@/tests/plates/random';
 import { shopForThisFile } from '@/tests/support/shop-for-file';
 import { chuckModels } from '../fitment/tables';
 import { packagePath } from '../platform/package-path';
@@ -31,6 +34,13 @@ test('a listed chuck is named, with what fits it and its photo', async () => {
   expect(result.productIds).toEqual(await shop.fitment.fittingIds({ chuckModelId: listed.id }));
   expect(await shop.plates.latestScanOf(buyer.id, listed.id)).toMatchObject({ photoId: result.photoId });
   expect(await shop.plates.readStored(result.photoId)).toMatchObject({ chuckModelId: listed.id });
+});
+
+test('a lathe’s warning about its cylinder does not hide the chuck beside it', async () => {
+  const chuck = await sharp(b208).resize(1100).toBuffer();
+  const { chuckModelId, text } = await scan(await putInLathe(chuck, STICKERS[0], FONTS.tuning[0], seeded(1)));
+  expect(text.join()).toContain('THE LATHE');
+  expect(chuckModelId).toBe(listed.id);
 });
 
 test('an unlisted model comes back as read, is corrected by its buyer alone, and reaches the office', async () => {

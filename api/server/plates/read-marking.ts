@@ -4,7 +4,7 @@ import { answer, nameAsRead, NEAR } from './naming/answer';
 import type { Lexicon } from './naming/lexicon';
 import { judge, type Judgement } from './naming/scoring';
 import { closeLook, covers, wholeLook, type Look } from './ocr/detection';
-import { subjectFrame, wholeFrame } from './ocr/framing';
+import { middleFrame, subjectFrame, wholeFrame } from './ocr/framing';
 import { textOf, type Ocr } from './ocr/lines';
 import type { Pyramid } from './ocr/picture';
 import type { Cut } from './ocr/strips';
@@ -27,6 +27,7 @@ const ENOUGH = { forCuts: 0.95, forLooks: 0.85 };
 const LIKELY = 0.7;
 /** A short line that reads poorly may be several that the detector ran together. Closer up it parts them. */
 const PARTING_ZOOM = 2.2;
+const LARGE_SUBJECT_PX = 1200;
 
 /**
  * The cheapest first. The detector finds short lines within about 20 degrees of level or upright,
@@ -39,8 +40,14 @@ function* wholeLooksAt(photo: Pyramid): Generator<Look> {
   yield wholeLook(subject, 700, -60);
   yield wholeLook(subject, 700, 60);
   yield wholeLook(subject, 900, 0);
-  // What was taken for a slant or for a blank may have been something else.
-  yield wholeLook(whole, 1000, 30);
+  if (Math.min(subject.width, subject.height) > LARGE_SUBJECT_PX) {
+    // Amid a lathe's clutter the subject is the whole frame, and the chuck is where the camera was aimed.
+    yield wholeLook(middleFrame(photo), 768, 30);
+    yield wholeLook(middleFrame(photo), 768, -30);
+  } else {
+    // What was taken for a slant or for a blank may have been something else.
+    yield wholeLook(whole, 1000, 30);
+  }
 }
 
 function closeLooksAt({ photo, curve, first, best }: ReadLine): Look[] {
@@ -72,12 +79,12 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
 
   /** Every cut agrees on a name that is neither listed nor part of one. */
   function isUnlisted({ scores }: Judgement): boolean {
-    const name = scores.every(({ confidence }) => confidence < 0.001) && nameAsRead(sightings, lexicon);
+    const name = scores.every(({ confidence }) => confidence < 0.001) && nameAsRead(sightings(), lexicon);
     return !!name && name.weight > 7 && name.like >= 0.7 && !lexicon.isPiece(keyOf(name.text));
   }
 
   function isDone(): boolean {
-    const judgement = judge(sightings, lexicon);
+    const judgement = judge(sightings(), lexicon);
     // A name with no brand beside it waits for another look, which may show that it is not a chuck's.
     const hasContext = judgement.brands.length > 0 || judgement.isOtherThing || wholeLooks > 1;
     return (
@@ -96,7 +103,7 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
     const least = lines[0]?.promise === NAMED ? NAMED : NEAR;
     let promising = lines.filter(({ promise }) => promise >= least).slice(0, MAX_REREAD_LINES);
     for (const cut of OTHER_CUTS) {
-      if (promising.length === 0 || isSettled(judge(sightings, lexicon), ENOUGH.forCuts)) break;
+      if (promising.length === 0 || isSettled(judge(sightings(), lexicon), ENOUGH.forCuts)) break;
       for (const line of promising) await transcript.reread(line, cut);
       promising = promising.filter(({ promise }) => promise >= LIKELY);
     }
@@ -107,6 +114,7 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
   async function searchAround(lines: ReadLine[]): Promise<void> {
     for (let taken = 0; taken < MAX_CLOSE_LOOKS && !isDone(); taken++) {
       const look = lines
+        .filter((line) => !transcript.isNotice(line))
         .sort(byPromise)
         .flatMap(closeLooksAt)
         .find((one) => !closeLooks.some((earlier) => covers(earlier, one)));
@@ -121,5 +129,5 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
     await searchAround(await search(look));
     if (isDone()) break;
   }
-  return answer({ sightings, text: transcript.text() }, judge(sightings, lexicon), lexicon);
+  return answer({ sightings: sightings(), text: transcript.text() }, judge(sightings(), lexicon), lexicon);
 }

@@ -1,7 +1,8 @@
 import { nameLikeness, NEAR } from './naming/answer';
 import type { Lexicon } from './naming/lexicon';
+import { readsAsNotice } from './naming/other-things';
 import { sightingsOf, type Sighting } from './naming/sightings';
-import { coincide, distanceTo, liesOn, middleOf, type Curve } from './ocr/curves';
+import { alignmentOf, coincide, isInBlockOf, liesOn, type Curve } from './ocr/curves';
 import type { Reading } from './ocr/decoding';
 import { textOf, type Line, type Ocr } from './ocr/lines';
 import type { Pyramid } from './ocr/picture';
@@ -25,11 +26,14 @@ export interface ReadLine extends Line {
   best: Reading;
   /** How much it looks like a model's name: from 0 to 1, or `NAMED`. */
   promise: number;
+  sightings: Sighting[];
 }
 
 /** Everything that has been read from one photo so far. */
 export interface Transcript {
-  sightings: Sighting[];
+  /** Of every line but the notices. */
+  sightings(): Sighting[];
+  isNotice(line: ReadLine): boolean;
   /** Gives nothing for a line that has been read well enough, or once the effort is spent. */
   read(photo: Pyramid, curve: Curve): Promise<ReadLine | undefined>;
   reread(line: ReadLine, cut: Cut): Promise<void>;
@@ -39,13 +43,12 @@ export interface Transcript {
 
 export function startTranscript(ocr: Ocr, lexicon: Lexicon): Transcript {
   const lines: ReadLine[] = [];
-  const sightings: Sighting[] = [];
   let effort = 0;
   const isSpent = (): boolean => effort >= MAX_EFFORT;
 
   function note(line: ReadLine, reading: Reading): void {
     const seen = sightingsOf(reading, lexicon);
-    sightings.push(...seen);
+    line.sightings.push(...seen);
     effort += 3 + line.curve.length / line.curve.thickness;
     if (reading.clarity > line.best.clarity) line.best = reading;
     const isNamed = seen.some(({ mentions, weight }) => mentions.length > 0 && weight > 0.05);
@@ -75,20 +78,24 @@ export function startTranscript(ocr: Ocr, lexicon: Lexicon): Transcript {
 
   /** The lines of a block are the same way up. Digits alone are legible either way, and tell nothing. */
   function isTurnedLikeNeighbour(photo: Pyramid, curve: Curve): boolean | undefined {
-    const middle = middleOf(curve);
     for (const line of lines) {
       if (line.photo !== photo || line.first.clarity < CLEAR || !/[A-Z]{3}.{2}/.test(textOf(line.first)))
         continue;
-      const { dx, dy } = middleOf(line.curve);
-      const alignment = dx * middle.dx + dy * middle.dy;
-      if (Math.abs(alignment) > 0.9 && distanceTo(line.curve, middle) < 10)
-        return line.isTurned === alignment > 0;
+      if (isInBlockOf(line.curve, curve)) return line.isTurned === alignmentOf(line.curve, curve) > 0;
     }
     return undefined;
   }
 
+  function isNotice({ photo, curve }: ReadLine): boolean {
+    const block = lines.filter((line) => line.photo === photo && isInBlockOf(line.curve, curve));
+    return (
+      block.every(({ promise }) => promise < NAMED) && readsAsNotice(block.map(({ best }) => textOf(best)))
+    );
+  }
+
   return {
-    sightings,
+    sightings: () => lines.filter((line) => !isNotice(line)).flatMap((line) => line.sightings),
+    isNotice,
     reread,
     isSpent,
     async read(photo, curve) {
@@ -97,7 +104,7 @@ export function startTranscript(ocr: Ocr, lexicon: Lexicon): Transcript {
         makesSense,
         isTurned: isTurnedLikeNeighbour(photo, curve),
       });
-      const line = { ...found, photo, curve, best: found.first, promise: 0 };
+      const line = { ...found, photo, curve, best: found.first, promise: 0, sightings: [] };
       lines.push(line);
       note(line, line.first);
       if (line.first.clarity < CLEAR && line.first.clarity > NOISE && textOf(line.first).length >= 3)

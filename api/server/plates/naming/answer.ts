@@ -18,8 +18,8 @@ const ADVICE = {
     'Модель прочитана неуверенно. Выберите её из списка или снимите надпись ближе, прямо и без бликов.',
 };
 
-function likenessTo({ key, isAlone }: Phrase, name: string): number {
-  const isPiece = key.length >= (isAlone ? 3 : 5) && (name.startsWith(key) || name.endsWith(key));
+function likenessTo({ key, isFirst }: Phrase, name: string): number {
+  const isPiece = key.length >= (isFirst ? 3 : 5) && (name.startsWith(key) || name.endsWith(key));
   return Math.max(likeness(key, name), isPiece ? NEAR + (0.3 * key.length) / name.length : 0);
 }
 

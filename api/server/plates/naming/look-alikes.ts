@@ -4,11 +4,20 @@ import { bareKeysOf, keyOf, type Word } from '@/utils/chuck-names-spelling';
  * What the recogniser gives in place of a sign. One of each pair is a letter and the other a digit,
  * since a digit for a digit, or a letter for a letter, makes another model.
  */
-const MISTAKEN_FOR: Record<string, string> = { B: '8', S: '5', D: '0', 0: 'DQ', 1: 'L', 2: 'Z', 5: 'S' };
+const MISTAKEN_FOR: Record<string, string> = {
+  B: '8',
+  S: '5',
+  D: '0',
+  0: 'DQ',
+  1: 'L',
+  2: 'Z',
+  5: 'S',
+  6: 'G',
+};
 const MAX_WORDS = 6;
 
 const shapeOf = (key: string): string =>
-  key.replace(/[BSDQLZ]/g, (letter) => ({ B: '8', S: '5', L: '1', Z: '2' })[letter] ?? '0');
+  key.replace(/[BGSDQLZ]/g, (letter) => ({ B: '8', G: '6', S: '5', L: '1', Z: '2' })[letter] ?? '0');
 
 const mayBeReadAs = (name: string, seen: string): boolean =>
   [...name].every((sign, at) => sign === seen[at] || MISTAKEN_FOR[sign]?.includes(seen[at]!));

@@ -24,6 +24,8 @@ test.each([
   ['TF3B-08|23817|FMAX 34 KN', 'Tonfou TF3B-8'],
   ['TONFOU|TF2B|08|1|2', 'Tonfou TF2B-08'],
   ['AUTO|STRONG|SC-7|315', 'AutoStrong SC-7'],
+  ['AUTO STRONG|SC-07', 'AutoStrong SC-7'],
+  ['HOWA|H01MAG', 'Howa H01MA6'],
   ['CEN-208|190233', 'AutoStrong N-208'],
   ['R TA NC PLUS 2|215-66|MAX 5000 MIN-1', 'Schunk ROTA NC plus 2 215-66'],
   ['TANCF|PLUS2|ID 0854120 215-66', 'Schunk ROTA NCF plus 2 215-66'],
@@ -41,6 +43,7 @@ test.each([
 
 test.each([
   ['a name that two brands share', 'SC-7|MAX 3500 RPM'],
+  ['the same, in a spelling that only one of them lists', 'SC-07|MAX 3500 RPM'],
   ["another brand's name", 'SAMCHULLY|B-208'],
   ['two models', 'KITAGAWA|B-208|B-210'],
   ['a longer, unlisted name', 'BISON|2405-200 53K'],
@@ -69,6 +72,10 @@ test('misreadings that scatter leave a name sure, and those that agree do not', 
   const amid = (misread) => nameFrom(['ROHM', ...Array(8).fill('KFD 160'), ...misread]).chuckModelId;
   expect(amid(['KFD 166', 'KFD 180', 'KFD 760'])).not.toBeNull();
   expect(amid(['KFD 166', 'KFD 166', 'KFD 166'])).toBeNull();
+});
+
+test('a stray dash in one cut does not make a chuck of a bearing’s code', () => {
+  expect(nameFrom([...Array(5).fill('N 212'), 'N-212']).chuckModelId).toBeNull();
 });
 
 test('an unlisted GOST code comes back as read', () => {

@@ -1,7 +1,6 @@
 import { SURE_CONFIDENCE } from '@/api/contract/plates';
-import { keyOf } from '@/utils/chuck-names-spelling';
 import type { Lexicon, ListedChuck } from './lexicon';
-import { editDistance, holdsWord, rivalry } from './likeness';
+import { editDistance, rivalry } from './likeness';
 import { assemble, type Assembly } from './pieces';
 import { tally, type Sighting } from './sightings';
 
@@ -32,8 +31,6 @@ interface Rival {
   strength: number;
 }
 
-const OTHER_THINGS = ['CYLINDER', 'BEARING', 'BORING', 'FORMING', 'SOFTJAW', 'HARDJAW', 'TOPJAW'].map(keyOf);
-const OTHER_SIGNS = /\b(MOTOR|LATHE(?! ?CHUCK)|RING|T-?NUTS?)\b|[56]0 ?HZ\b|^(JAWS? )?FOR /;
 const CHUCK_SIGNS = /MAX|CHUCK|R\.? ?P\.? ?M|MIN-?1|\dKN| KN\b|KGF/;
 const SEEN = 0.4;
 const RIVAL_WEIGHT = 3;
@@ -110,12 +107,10 @@ function calibrated(ratio: number): number {
 export function judge(sightings: Sighting[], lexicon: Lexicon): Judgement {
   const brandWeights = [...tally(sightings, (sighting) => sighting.brands)].sort((a, b) => b[1] - a[1]);
   const brands = brandWeights.filter(([, weight]) => weight >= 0.75 * SEEN).map(([brand]) => brand);
-  const shows = (isSign: (text: string) => boolean): boolean =>
-    weightOf(sightings.filter(({ text, weight }) => weight > 0.02 && isSign(text))) >= SEEN;
-  const isOtherThing = shows(
-    (text) => OTHER_SIGNS.test(text) || OTHER_THINGS.some((word) => holdsWord(keyOf(text), word)),
-  );
-  const looksLikeChuck = shows((text) => CHUCK_SIGNS.test(text));
+  const shows = (isSign: (sighting: Sighting) => boolean): boolean =>
+    weightOf(sightings.filter((sighting) => sighting.weight > 0.02 && isSign(sighting))) >= SEEN;
+  const isOtherThing = shows((sighting) => sighting.isOtherThing);
+  const looksLikeChuck = shows(({ text }) => CHUCK_SIGNS.test(text));
   const claims = claimsOf(sightings, lexicon).filter(({ support }) => support > 0.02);
 
   function isDoubtful(claim: Claim): boolean {
@@ -128,9 +123,10 @@ export function judge(sightings: Sighting[], lexicon: Lexicon): Judgement {
     }
     if (brands.length > 0 || peers.some((other) => other.key === key)) return true;
     // With no brand in the frame, a bare number or a short code could be on anything.
-    const isPunctuated = sightings.some(({ mentions }) =>
+    const punctuated = sightings.filter(({ mentions }) =>
       mentions.some(({ entries, phrase }) => entries.includes(entry) && /[-.]/.test(phrase.text)),
     );
+    const isPunctuated = weightOf(punctuated) > claim.support / 2;
     const isPlain = key.length <= (pieces ? 5 : 3) || (/^[A-Z]?\d+$/.test(key) && !isPunctuated);
     return isPlain && !looksLikeChuck;
   }

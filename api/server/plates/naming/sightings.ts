@@ -2,6 +2,7 @@ import { continues, type Mention } from '@/utils/chuck-names';
 import { keyOf, wordsOf, type Word } from '@/utils/chuck-names-spelling';
 import type { Reading } from '../ocr/decoding';
 import { NAME_LABELS, type Lexicon, type ListedChuck } from './lexicon';
+import { namesOtherThing } from './other-things';
 
 /** A run of words that could be a name, or a piece of one. */
 export interface Phrase {
@@ -24,6 +25,7 @@ export interface Sighting {
   mentions: (Mention<ListedChuck> & { phrase: Phrase })[];
   phrases: Phrase[];
   brands: string[];
+  isOtherThing: boolean;
 }
 
 const MAX_PHRASE_WORDS = 7;
@@ -93,6 +95,7 @@ export function sightingsOf({ guesses, clarity }: Reading, lexicon: Lexicon): Si
       mentions,
       phrases: phrasesOf(words, lexicon),
       brands: share > 0.05 ? lexicon.brandsIn(text) : [],
+      isOtherThing: namesOtherThing(text),
     };
   });
 }

@@ -147,3 +147,14 @@ export function coincide(first: Curve, second: Curve): boolean {
     endsOf(second).some((other) => Math.hypot(end.x - other.x, end.y - other.y) < 1.2 * size),
   );
 }
+
+/** The cosine of the angle between two curves, at their middles. */
+export function alignmentOf(first: Curve, second: Curve): number {
+  const [one, other] = [middleOf(first), middleOf(second)];
+  return one.dx * other.dx + one.dy * other.dy;
+}
+
+/** Whether `other` runs alongside `line`, a few lines from it at most. */
+export function isInBlockOf(line: Curve, other: Curve): boolean {
+  return Math.abs(alignmentOf(line, other)) > 0.9 && distanceTo(line, middleOf(other)) < 10;
+}

@@ -8,6 +8,7 @@ const MAX_STRETCH = 2.2;
 const STRAYS = 0.005;
 const MARGIN = 1.08;
 const MAX_ZOOM = 4;
+const MIDDLE_SHARE = 0.7;
 
 interface Edge {
   x: number;
@@ -70,6 +71,11 @@ export interface Frame {
 export function wholeFrame(photo: Pyramid): Frame {
   const { width, height } = photo;
   return { photo, x: width / 2, y: height / 2, width, height };
+}
+
+export function middleFrame(photo: Pyramid): Frame {
+  const side = MIDDLE_SHARE * Math.min(photo.width, photo.height);
+  return { ...wholeFrame(photo), width: side, height: side };
 }
 
 /** The subject without the blank around it, as if taken square on. The photo stays the same when it nearly is. */

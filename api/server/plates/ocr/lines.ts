@@ -2,7 +2,7 @@ import type { Curve } from './curves';
 import { createDecoder, type Reading } from './decoding';
 import { findLines, type Look } from './detection';
 import type { Models } from './models';
-import type { Pyramid } from './picture';
+import { clamp, type Pyramid } from './picture';
 import { cutStrip, orientationSample, upsideDown, type Cut } from './strips';
 
 /** A line of the photo, which can be read again in other cuts. */
@@ -28,8 +28,16 @@ export interface Ocr {
 }
 
 const SHORT_TEXT = 6;
+/** From one letter to the next, in thicknesses of the curve. */
+const USUAL_PITCH = 1.35;
+const MAX_WIDENING = 1.7;
 
 export const textOf = ({ guesses }: Reading): string => guesses[0]?.text ?? '';
+
+/** A slant or a narrow face crowds the letters, and the recogniser then drops some. This undoes it. */
+function wideningFor({ length, thickness }: Curve, reading: Reading): number {
+  return clamp((USUAL_PITCH * thickness * textOf(reading).length) / length, 1, MAX_WIDENING);
+}
 
 export function createOcr(models: Models): Ocr {
   const decode = createDecoder(models.classes);
@@ -41,10 +49,14 @@ export function createOcr(models: Models): Ocr {
       async function readAs(isTurned: boolean): Promise<Line> {
         const readStrip = async (picture: typeof strip): Promise<Reading> =>
           decode(await models.recognise(isTurned ? upsideDown(picture) : picture));
+        const first = await readStrip(strip);
         return {
-          first: await readStrip(strip),
+          first,
           isTurned,
-          reread: (other) => readStrip(cutStrip(photo, curve, other)),
+          reread: (other) =>
+            readStrip(
+              cutStrip(photo, curve, { ...other, stretch: other.stretch * wideningFor(curve, first) }),
+            ),
         };
       }
 
