@@ -86,35 +86,47 @@ function shotOf(kind: Kind, dirt: number, random: Random): Shot {
   };
 }
 
-/** Photos of every brand in turn. Of each ten, one is an unlisted model and one is not a chuck. */
-export async function* drawPhotos(
+interface PhotoSet {
+  seed: number;
+  fonts: Font[];
+  kinds?: typeof KINDS;
+}
+
+/** A set has every brand in turn. Of each ten photos, one is an unlisted model and one is not a chuck. */
+export async function drawPhoto(
   register: NamedChuck[],
-  { seed, fonts, count, kinds = KINDS }: { seed: number; fonts: Font[]; count: number; kinds?: typeof KINDS },
-): AsyncGenerator<LabelledPhoto> {
+  { seed, fonts, kinds = KINDS }: PhotoSet,
+  index: number,
+): Promise<LabelledPhoto> {
   const names = indexChuckNames(register);
   const brands = [...new Set(register.map(({ brand }) => brand))];
-  for (let index = 0; index < count; index++) {
-    const random = seeded(seed * 100_003 + index);
-    const expect = (['unlisted', 'none'] as const)[(index % 10) - 8] ?? 'match';
-    const brand = brands[(index + Math.floor(index / 10)) % brands.length];
-    const listed = random.pick(register.filter((entry) => entry.brand === brand));
-    let chuck: Chuck = listed;
-    while (expect === 'unlisted' && names.find(chuck.model).length > 0) chuck = oneDigitOff(listed, random);
+  const random = seeded(seed * 100_003 + index);
+  const expect = (['unlisted', 'none'] as const)[(index % 10) - 8] ?? 'match';
+  const brand = brands[(index + Math.floor(index / 10)) % brands.length];
+  const listed = random.pick(register.filter((entry) => entry.brand === brand));
+  let chuck: Chuck = listed;
+  while (expect === 'unlisted' && names.find(chuck.model).length > 0) chuck = oneDigitOff(listed, random);
 
-    const [kind, technique] = random.pick(kinds);
-    const isProduct = kind === 'product';
-    // The brand may be a logo or out of frame, unless the name alone would fit two chucks.
-    const hidesBrand = names.find(chuck.model).length < 2 && random.chance(0.15);
-    const wording =
-      expect === 'none'
-        ? otherWording(chuck, random)
-        : chuckWording(chuck, random, { isSplit: isProduct, hidesBrand });
-    const wear = random.pick([0.1, 0.5, 0.5, 0.9]);
-    const layout = isProduct || kind === 'lathe' ? 'sectors' : kind;
-    const font = random.pick(fonts);
-    const face = await drawFace({ wording, layout, technique, font, wear }, random);
-    const shot = await photograph(face, shotOf(kind, wear, random), random);
-    const bytes = kind === 'lathe' ? await putInLathe(shot, random.pick(STICKERS), font, random) : shot;
-    yield { bytes, expect, brand: chuck.brand, model: chuck.model, marking: `${kind}-${technique}` };
-  }
+  const [kind, technique] = random.pick(kinds);
+  const isProduct = kind === 'product';
+  // The brand may be a logo or out of frame, unless the name alone would fit two chucks.
+  const hidesBrand = names.find(chuck.model).length < 2 && random.chance(0.15);
+  const wording =
+    expect === 'none'
+      ? otherWording(chuck, random)
+      : chuckWording(chuck, random, { isSplit: isProduct, hidesBrand });
+  const wear = random.pick([0.1, 0.5, 0.5, 0.9]);
+  const layout = isProduct || kind === 'lathe' ? 'sectors' : kind;
+  const font = random.pick(fonts);
+  const face = await drawFace({ wording, layout, technique, font, wear }, random);
+  const shot = await photograph(face, shotOf(kind, wear, random), random);
+  const bytes = kind === 'lathe' ? await putInLathe(shot, random.pick(STICKERS), font, random) : shot;
+  return { bytes, expect, brand: chuck.brand, model: chuck.model, marking: `${kind}-${technique}` };
+}
+
+export async function* drawPhotos(
+  register: NamedChuck[],
+  set: PhotoSet & { count: number },
+): AsyncGenerator<LabelledPhoto> {
+  for (let index = 0; index < set.count; index++) yield drawPhoto(register, set, index);
 }

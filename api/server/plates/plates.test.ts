@@ -6,9 +6,10 @@ import { fileRoutes } from '@/api/contract/files';
 import { plateRoutes } from '@/api/contract/plates';
 import { putInLathe, STICKERS } from '@/tests/plates/lathe';
 import { FONTS } from '@/tests/plates/lettering';
-import { drawChuckPhoto } from '@/tests/plates/photos';
+import { drawChuckPhoto, drawPhoto, FROM_AFAR } from '@/tests/plates/photos';
 import { seeded } from '@/tests/plates/random';
 import { shopForThisFile } from '@/tests/support/shop-for-file';
+import { readShippedRegister } from '../fitment/register';
 import { chuckModels } from '../fitment/tables';
 import { packagePath } from '../platform/package-path';
 
@@ -57,6 +58,13 @@ test('an unlisted model comes back as read, is corrected by its buyer alone, and
   await correct(buyer);
   const { items } = await (await shop.signInManager()).call(plateRoutes.listMissedScans);
   expect(items).toMatchObject([{ id: result.id, model: 'B-209', correction: body, buyerEmail: buyer.email }]);
+});
+
+test('a distant boring ring is not taken for the chuck whose model is found on it first', async () => {
+  const set = { seed: 2028, fonts: FONTS.report, kinds: FROM_AFAR };
+  const { chuckModelId, text } = await scan((await drawPhoto(await readShippedRegister(), set, 49)).bytes);
+  expect(text.join()).toMatch(/ROTA ?2B.+BORING ?RING/);
+  expect(chuckModelId).toBeNull();
 });
 
 test('a model that is added to the register is recognised at once', async () => {

@@ -28,6 +28,8 @@ const LIKELY = 0.7;
 /** A short line that reads poorly may be several that the detector ran together. Closer up it parts them. */
 const PARTING_ZOOM = 2.2;
 const LARGE_SUBJECT_PX = 1200;
+/** The detector often misses a line whose core is fewer of its pixels thick. */
+const VISIBLE_THICKNESS = 5;
 
 /**
  * The cheapest first. The detector finds short lines within about 20 degrees of level or upright,
@@ -46,7 +48,7 @@ function* wholeLooksAt(photo: Pyramid): Generator<Look> {
     yield wholeLook(middleFrame(photo), 768, -30);
   } else {
     // What was taken for a slant or for a blank may have been something else.
-    yield wholeLook(whole, 1000, 30);
+    yield wholeLook(whole, 900, 30);
   }
 }
 
@@ -75,7 +77,7 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
   const transcript = startTranscript(ocr, lexicon);
   const { sightings } = transcript;
   const closeLooks: Look[] = [];
-  let wholeLooks = 0;
+  const wholeLooks: Look[] = [];
 
   /** Every cut agrees on a name that is neither listed nor part of one. */
   function isUnlisted({ scores }: Judgement): boolean {
@@ -83,10 +85,16 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
     return !!name && name.weight > 7 && name.like >= 0.7 && !lexicon.isPiece(keyOf(name.text));
   }
 
+  /** A second look has been taken, and one fine enough for lines as small as the name. */
+  function hasSeenTheRest(): boolean {
+    const size = transcript.nameThickness();
+    return wholeLooks.slice(1).some(({ step }) => size >= VISIBLE_THICKNESS * step);
+  }
+
   function isDone(): boolean {
     const judgement = judge(sightings(), lexicon);
-    // A name with no brand beside it waits for another look, which may show that it is not a chuck's.
-    const hasContext = judgement.brands.length > 0 || judgement.isOtherThing || wholeLooks > 1;
+    // A name with no brand beside it waits for the other lines, which may show that it is not a chuck's.
+    const hasContext = judgement.brands.length > 0 || judgement.isOtherThing || hasSeenTheRest();
     return (
       transcript.isSpent() || (hasContext && (isSettled(judgement, ENOUGH.forLooks) || isUnlisted(judgement)))
     );
@@ -125,8 +133,8 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
   }
 
   for (const look of wholeLooksAt(photo)) {
-    wholeLooks++;
     await searchAround(await search(look));
+    wholeLooks.push(look);
     if (isDone()) break;
   }
   return answer({ sightings: sightings(), text: transcript.text() }, judge(sightings(), lexicon), lexicon);

@@ -38,6 +38,8 @@ export interface Transcript {
   read(photo: Pyramid, curve: Curve): Promise<ReadLine | undefined>;
   reread(line: ReadLine, cut: Cut): Promise<void>;
   isSpent(): boolean;
+  /** Of the thinnest line that reads as a listed name. Infinite while there is none. */
+  nameThickness(): number;
   text(): string[];
 }
 
@@ -98,6 +100,8 @@ export function startTranscript(ocr: Ocr, lexicon: Lexicon): Transcript {
     isNotice,
     reread,
     isSpent,
+    nameThickness: () =>
+      Math.min(...lines.filter(({ promise }) => promise === NAMED).map(({ curve }) => curve.thickness)),
     async read(photo, curve) {
       if (isSpent() || isKnown(photo, curve)) return undefined;
       const found = await ocr.read(photo, curve, FIRST_CUT, {
