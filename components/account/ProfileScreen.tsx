@@ -37,7 +37,7 @@ export function ProfileScreen(): ReactNode {
           <PointsRow />
           <ListRow icon="wrench" title="Моя оснастка" onPress={() => router.push('/tooling')} />
           <ListRow icon="heart" title="Избранное" onPress={() => router.push('/favourites')} />
-          <ListRow icon="company" title="Реквизиты" onPress={() => router.push('/companies')} />
+          <ListRow icon="company" title="Организации" onPress={() => router.push('/companies')} />
           {isDemo && <ListRow icon="mail" title="Почта демо" onPress={() => router.push('/mailbox')} />}
         </List>
         <NotificationSettings />

@@ -73,7 +73,8 @@ export default function CartScreen(): ReactNode {
   useFocusEffect(useCallback(() => void invalidate(cartRoutes.getCart), []));
   const [wanted, setWanted] = useState(0);
   const subtotal = cart.data?.subtotalKopecks ?? 0;
-  const max = maxPoints(subtotal, useRouteQuery(pointsRoutes.getPoints).data?.balance ?? 0);
+  const balance = useRouteQuery(pointsRoutes.getPoints).data?.balance ?? 0;
+  const max = maxPoints(subtotal, balance);
   const points = Math.min(wanted, max);
 
   const footer = !!cart.data?.lines.length && (
@@ -113,7 +114,7 @@ export default function CartScreen(): ReactNode {
           )
         }
       </QueryState>
-      {max > 0 && <PointsField points={points} max={max} onChange={setWanted} />}
+      {max > 0 && <PointsField points={points} balance={balance} max={max} onChange={setWanted} />}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import type { ChatMessage } from '@/api/contract/chat';
 import { chuckKey } from '@/utils/fit/chuck';
 import { formatMoney } from '@/utils/money';
 import { ProductRow } from '../catalog/ProductRow';
-import { Button, Card, Row, space, Stack, Text } from '../ui';
+import { Button, Card, Row, size, space, Stack, Text, useIsWide } from '../ui';
 
 interface Props {
   message: ChatMessage;
@@ -14,10 +14,30 @@ interface Props {
   onChoose?(text: string): void;
 }
 
+/** Scrolls sideways on a phone, which keeps the consultant's words in view. A mouse cannot swipe, so there it wraps. */
+function Strip({ width, children }: { width: number; children: ReactNode }): ReactNode {
+  return useIsWide() ? (
+    <Row wrap align="stretch" style={{ width }}>
+      {children}
+    </Row>
+  ) : (
+    <ScrollView
+      horizontal
+      style={{ width }}
+      contentContainerStyle={{ gap: space.sm }}
+      keyboardShouldPersistTaps="handled"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 /** What stands under the consultant's words: product cards, a way to the chuck's screen, ready answers. */
 export function Advice({ message: { products, chuck, choices }, width, onChoose }: Props): ReactNode {
-  // A card narrower than the row lets the next one show.
-  const cardWidth = products.length > 1 ? width - space.xl : width;
+  const isWide = useIsWide();
+  const stripWidth = isWide ? size.column - 2 * space.xl : width;
+  // On a phone, a card narrower than the row lets the next one show.
+  const cardWidth = isWide ? (stripWidth - space.sm) / 2 : width - space.xl;
   const openChuck = (): void =>
     router.push({ pathname: chuckKey(chuck) ? '/chuck/jaws' : '/chuck/measure', params: { ...chuck } });
   const answers =
@@ -33,26 +53,19 @@ export function Advice({ message: { products, chuck, choices }, width, onChoose 
       </Row>
     );
   }
-  // Two rows that scroll sideways keep the consultant's words, which name the chuck, in view on a small phone.
-  const row = {
-    horizontal: true,
-    style: { width },
-    contentContainerStyle: { gap: space.sm },
-    keyboardShouldPersistTaps: 'handled',
-  } as const;
   return (
     <>
-      <ScrollView {...row}>
+      <Strip width={stripWidth}>
         {products.map((product) => (
-          <Stack key={product.id} style={{ width: cardWidth }}>
+          <Stack key={product.id} style={{ width: products.length > 1 ? cardWidth : width }}>
             <ProductRow product={product} chuck={chuck} />
           </Stack>
         ))}
-      </ScrollView>
-      <ScrollView {...row}>
+      </Strip>
+      <Strip width={stripWidth}>
         {chuck && <Button variant="link" label="Все кулачки" onPress={openChuck} />}
         {answers}
-      </ScrollView>
+      </Strip>
     </>
   );
 }

@@ -12,7 +12,7 @@ export function Cell({
   note?: string;
 }): ReactNode {
   return (
-    <Stack gap="none" style={{ flexGrow: share, flexBasis: (size.side / 2) * share }}>
+    <Stack gap="none" style={{ flexGrow: share, flexShrink: 1, flexBasis: (size.side / 2) * share }}>
       {main}
       {!!note && (
         <Text variant="small" color="muted">

@@ -54,15 +54,17 @@ export function Contents({ order }: { order: Order }): ReactNode {
               <Text variant="strong">{line.name}</Text>
               <LineFit fit={line.fit} chuckTitle={line.chuckTitle} />
               {line.chuck && (
-                <OrderLineSheetLink
-                  jawId={line.productId}
-                  chuck={line.chuck}
-                  ordered={orderedFor(line.chuck, order.lines)}
-                />
+                <Row>
+                  <OrderLineSheetLink
+                    jawId={line.productId}
+                    chuck={line.chuck}
+                    ordered={orderedFor(line.chuck, order.lines)}
+                  />
+                </Row>
               )}
               <Row justify="space-between">
                 <Text variant="small" color="muted">
-                  {line.qty} {line.unit}. × {formatMoney(line.priceKopecks)}
+                  {line.sku} · {line.qty} {line.unit}. × {formatMoney(line.priceKopecks)}
                   {line.discountKopecks > 0 && ` − ${formatMoney(line.discountKopecks)}`}
                 </Text>
                 <Text variant="strong">{formatMoney(line.totalKopecks)}</Text>

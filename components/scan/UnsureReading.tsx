@@ -52,12 +52,18 @@ export function UnsureReading({ scan, onChosen }: Props): ReactNode {
   });
   const photo = { id: scan.photoId, url: scan.photoUrl };
   const candidates = search.data ?? scan.candidates;
+  const choice = candidates.length > 0 && (
+    <Section title="Возможно, это">
+      <ModelList models={candidates} onChoose={choose} />
+    </Section>
+  );
 
   return (
     <>
       {!!scan.advice && !search.data && (
         <Notice tone="warning" title="Маркировка прочитана неуверенно" message={scan.advice} />
       )}
+      {!search.data && choice}
       <Stack>
         <TextField label="Производитель" maxLength={40} value={brand} onChangeText={setBrand} />
         <TextField
@@ -83,11 +89,7 @@ export function UnsureReading({ scan, onChosen }: Props): ReactNode {
           onPress={search.mutate}
         />
       </Stack>
-      {candidates.length > 0 && (
-        <Section title="Возможно, это">
-          <ModelList models={candidates} onChoose={choose} />
-        </Section>
-      )}
+      {search.data && choice}
       {search.data?.length === 0 && (
         <Notice
           title="Такой модели в нашем справочнике нет"

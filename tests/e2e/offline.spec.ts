@@ -211,7 +211,7 @@ test('known bug 13: nothing of one buyer reaches the next', async ({ page, shop,
   await signInByCode(page, shop, email);
   answerLate();
 
-  await button(page, 'Реквизиты').click();
+  await button(page, 'Организации').click();
   await expect(button(page, 'Добавить организацию')).toBeVisible();
   expect(await page.locator('body').textContent()).not.toMatch(traces);
   expect(socket.isClosed()).toBe(true);

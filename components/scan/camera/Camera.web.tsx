@@ -63,7 +63,7 @@ export function Camera({ ref, isTorchOn, onStatus, onCode }: CameraProps): React
       playsInline
       aria-hidden
       onPlaying={() => onStatus('ready', 'torch' in (track.current?.getCapabilities() ?? {}))}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+      style={{ position: 'absolute', inset: 0, width: '100%', height: '100%', objectFit: 'cover' }}
     />
   );
 }
