@@ -156,7 +156,7 @@ test('a manager grants deferred payment, and edits the shop’s settings', async
   managerPage: office,
 }) => {
   await office.goto('/office');
-  await press(office, 'Настройки');
+  await office.getByRole('link', { name: 'Настройки' }).click();
   await office.getByLabel('Почта, с которой входит покупатель').fill(buyer.email);
   await office.getByLabel('Дней отсрочки').fill('14');
   await office.getByLabel('Рабочие выходные').fill('30.02.2028');
