@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useRouteQuery } from '@/api/client/queries';
 import { useSavedChucks } from '@/api/client/tooling';
 import { chuckRoutes } from '@/api/contract/chucks';
+import { modelTitle } from '@/utils/chuck-title';
 import { chuckKey, type ChuckRef } from '@/utils/fit/chuck';
 import { formatDiameter } from '@/utils/format';
 import {
@@ -61,7 +62,7 @@ function ChuckSearch({ onPick }: { onPick(chuck: ChuckRef): void }): ReactNode {
               {items.map(({ id, brand, model, diameterMm }) => (
                 <ListRow
                   key={id}
-                  title={`${brand} ${model}`}
+                  title={modelTitle({ brand, model })}
                   subtitle={formatDiameter(diameterMm)}
                   onPress={() => onPick({ chuckModelId: id })}
                 />

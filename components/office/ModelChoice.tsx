@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useOfficeModels } from '@/api/client/office-catalog';
 import type { OfficeModel } from '@/api/contract/office-catalog';
+import { modelTitle } from '@/utils/chuck-title';
 import { readField, writeField } from '@/utils/typed-fields';
 import { Chip, FieldError, Row, SearchField, Stack, Text } from '../ui';
 import { useModelSearch } from './register/model-search';
@@ -26,7 +27,6 @@ export function ModelChoice<Values>({ control, name, field, hint, storedAs }: Pr
   const chosen = [readField(field, value).value ?? []].flat().map(String);
   const store = (values: string[]): void =>
     onChange(field.kind === 'list' ? writeField(field, values) : (values.at(-1) ?? ''));
-  const titleOf = ({ brand, model }: OfficeModel): string => `${brand} ${model}`;
 
   return (
     <Stack gap="sm" role="group" aria-label={field.title} style={{ width: '100%' }}>
@@ -39,7 +39,7 @@ export function ModelChoice<Values>({ control, name, field, hint, storedAs }: Pr
             label={`${
               models
                 ?.filter((model) => storedAs(model) === one)
-                .map(titleOf)
+                .map(modelTitle)
                 .join(', ') || one
             } ×`}
             onPress={() => store(chosen.filter((other) => other !== one))}
@@ -57,7 +57,7 @@ export function ModelChoice<Values>({ control, name, field, hint, storedAs }: Pr
           <Chip
             key={model.id}
             selected={false}
-            label={titleOf(model)}
+            label={modelTitle(model)}
             onPress={() => {
               store([...chosen.filter((one) => one !== storedAs(model)), storedAs(model)]);
               setTyped('');

@@ -3,6 +3,7 @@ import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useRouteQuery } from '@/api/client/queries';
 import { chuckRoutes } from '@/api/contract/chucks';
 import { Chip, EmptyState, QueryState, Row, Screen, SearchField } from '@/components/ui';
+import { brandTitle } from '@/utils/chuck-title';
 import { ModelList, OtherWays } from './ModelList';
 
 export default function ChuckPickerScreen(): ReactNode {
@@ -30,7 +31,12 @@ export default function ChuckPickerScreen(): ReactNode {
               {!q && (
                 <Row wrap>
                   {[...new Set(items.map((model) => model.brand))].map((name) => (
-                    <Chip key={name} label={name} selected={name === brand} onPress={() => setBrand(name)} />
+                    <Chip
+                      key={name}
+                      label={brandTitle(name)}
+                      selected={name === brand}
+                      onPress={() => setBrand(name)}
+                    />
                   ))}
                 </Row>
               )}

@@ -4,6 +4,7 @@ import type { AttachedPhoto } from '@/api/client/chat-draft';
 import type { PlateCandidate } from '@/api/contract/plates';
 import { askManager } from '@/components/chat/ask-manager';
 import { List, ListRow } from '@/components/ui';
+import { modelTitle } from '@/utils/chuck-title';
 import { formatDiameter } from '@/utils/format';
 
 export function ModelList({
@@ -18,7 +19,7 @@ export function ModelList({
       {models.map((one) => (
         <ListRow
           key={one.id}
-          title={`${one.brand} ${one.model}`}
+          title={modelTitle(one)}
           subtitle={formatDiameter(one.diameterMm)}
           onPress={() => onChoose(one)}
         />

@@ -21,7 +21,7 @@ export const FIRST_REQUESTS: Label[] = [
   { says: 'Тонкостенную втулку мнёт, хотим попробовать секторные кулачки. Патрон Kitagawa N-10', chuck: 'Kitagawa N-10', then: ['aluminium_sector', 'steel_sector'] },
   { says: 'кулачки сырые увеличенной высоты 80 мм на op-212', chuck: 'Chandox OP-212', then: ['tall_h80'] },
   { says: 'на hc-06 широкие есть у вас?', chuck: 'Samchully HC-06', then: ['wide'] },
-  { says: 'Прошу подобрать накладные кулачки к патрону ГОСТ 7100-0006', chuck: 'GOST 7100-0006', then: ['jaws'] },
+  { says: 'Прошу подобрать накладные кулачки к патрону ГОСТ 7100-0006', chuck: 'ГОСТ 7100-0006', then: ['jaws'] },
   { says: 'китагава br10 — гайки в пазы и винты', chuck: 'Kitagawa BR10', then: ['tnut', 'screw'] },
   { says: 'Auto Grip 3H-210 нужны термообработанные кулачки для черновой обдирки', chuck: 'Auto Grip 3H-210', then: ['hardened'] },
   { says: 'здрасте, почём сырые удлинённые на v-208', chuck: 'AutoStrong V-208', then: ['extended'] },
@@ -49,7 +49,7 @@ export const FIRST_REQUESTS: Label[] = [
   { says: 'Оплатили ещё в пятницу, а статус не поменялся', then: 'manager' },
   { says: 'Можете расточить кулачки под нашу деталь?', then: 'manager' },
   { says: 'кулачки на Kitagawa B-207', then: 'manager' },
-  { says: 'нужны кулачки на трёхкулачковый 7100-0011', chuck: 'GOST 7100-0011', then: 'manager' },
+  { says: 'нужны кулачки на трёхкулачковый 7100-0011', chuck: 'ГОСТ 7100-0011', then: 'manager' },
   { says: 'Работаете ли с Казахстаном?', then: 'manager' },
 ];
 
@@ -66,7 +66,7 @@ export const SECOND_REQUESTS: Label[] = [
   { says: 'стальные сегменты на самчулли HS-06', chuck: 'Samchully HS-06', then: ['steel_sector'] },
   { says: 'Сырые Н60 под автостронг N-212', chuck: 'AutoStrong N-212', then: ['tall_h60'] },
   { says: 'нужны высокие кулачки, деталь длинная. Патрон — Chandox OP-210', chuck: 'Chandox OP-210', then: ['tall_h60', 'tall_h80'] },
-  { says: 'что продаёте к 7100-0036?', chuck: 'GOST 7100-0036', then: ['jaws'] },
+  { says: 'что продаёте к 7100-0036?', chuck: 'ГОСТ 7100-0036', then: ['jaws'] },
   { says: 'весь крепёж для кулачков на китагаву БР-08', chuck: 'Kitagawa BR08', then: ['tnut', 'screw'] },
   { says: 'Kitagawa B-21: калёные, 1 компл.', chuck: 'Kitagawa B-21', then: ['hardened'] },
   { says: 'скиньте варианты сырых на автогрип 3H-206', chuck: 'Auto Grip 3H-206', then: ['soft'] },
@@ -94,7 +94,7 @@ export const SECOND_REQUESTS: Label[] = [
   { says: 'Пришлите закрывающие документы за декабрь', then: 'manager' },
   { says: 'Привезли не те кулачки, что делать?', then: 'manager' },
   { says: 'сырые на Samchully HS-09', then: 'manager' },
-  { says: 'кулачки для китайского К11-160', chuck: 'Generic K11-160', then: 'manager' },
+  { says: 'кулачки для китайского К11-160', chuck: 'K11-160', then: 'manager' },
   { says: 'Нужен люнет на 16К20', then: 'manager' },
 ];
 
@@ -111,7 +111,7 @@ export const HELD_OUT_REQUESTS: Label[] = [
   { says: 'охватывающие алюминиевые кулачки hc-10', chuck: 'Samchully HC-10', then: ['aluminium_sector'] },
   { says: 'на б-206 сырые высота 38', chuck: 'Kitagawa B-206', then: ['tall_h38'] },
   { says: 'Зажимаем мелкий пруток, нужны удлинённые кулачки на CL-08', chuck: 'Chandox CL-08', then: ['extended'] },
-  { says: 'Патрон токарный 7100-0034 со сборными кулачками, нужны верхние', chuck: 'GOST 7100-0034', then: ['jaws'] },
+  { says: 'Патрон токарный 7100-0034 со сборными кулачками, нужны верхние', chuck: 'ГОСТ 7100-0034', then: ['jaws'] },
   { says: 'сухари и болты к ним, самчулли HS-12, по два комплекта', chuck: 'Samchully HS-12', then: ['tnut', 'screw'] },
   { says: 'Стёрлась насечка на калёных кулачках, патрон AutoStrong N-210. Чем заменить?', chuck: 'AutoStrong N-210', then: ['hardened'] },
   { says: 'KITAGAWA BT210 сырые цена', chuck: 'Kitagawa BT210', then: ['soft'] },

@@ -1,3 +1,4 @@
+import { modelTitle } from '../chuck-title';
 import { FIT_KEYS, type FitFacts, type FitKey } from './mounting';
 
 export type MountKind = 'serrated' | 'tongue_groove' | 'solid';
@@ -31,7 +32,7 @@ export function resolveChuck(row: RegisterRow | undefined, measured: ChuckRef): 
   return {
     ...(facts as unknown as FitFacts),
     modelId: row?.id ?? null,
-    title: row ? `${row.brand} ${row.model}` : 'Патрон по вашим замерам',
+    title: row ? modelTitle(row) : 'Патрон по вашим замерам',
     hasOnePieceJaws: row?.mountKind === 'solid',
     isConfirmed: row !== undefined && row.isConfirmed && blanksOf(row).length === 0,
   };

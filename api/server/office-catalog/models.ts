@@ -3,6 +3,7 @@ import { MODEL_FIELDS } from '@/api/contract/catalog-fields';
 import { ApiError } from '@/api/contract/errors';
 import { officeCatalogRoutes as routes, type ModelValues } from '@/api/contract/office-catalog';
 import { keyOf, toLatin } from '@/utils/chuck-names-spelling';
+import { modelTitle } from '@/utils/chuck-title';
 import { blanksOf, resolveChuck } from '@/utils/fit/chuck';
 import { FIT_KEYS } from '@/utils/fit/mounting';
 import { products } from '../catalog/tables';
@@ -16,8 +17,6 @@ import type { Platform } from '../platform/platform';
 import { listingFault } from './rules';
 import { describeDifferences, differingKeys, valuesOf } from './values';
 import { lockCatalog, writeEdits, type Edit } from './writing';
-
-const titleOf = ({ brand, model }: ModelValues): string => `${brand} ${model}`;
 
 function refuse(field: keyof ModelValues, message: string): never {
   throw new ApiError('invalid_input', message, { fields: { [field]: message } });
@@ -34,7 +33,7 @@ function checkModel(values: ModelValues, others: ChuckModelRow[], before?: Chuck
   const hadKeys = before ? nameKeysOf(before) : [];
   const newKeys = nameKeysOf(values).filter((key) => !hadKeys.includes(key));
   const twin = others.find((other) => nameKeysOf(other).some((key) => newKeys.includes(key)));
-  if (twin) refuse('model', `Так уже называется ${titleOf(twin)}`);
+  if (twin) refuse('model', `Так уже называется ${modelTitle(twin)}`);
   const kindOfJoint = serration && (serration === 'tongue_groove' ? serration : 'serrated');
   if (mountKind && kindOfJoint && mountKind !== kindOfJoint) {
     refuse('serration', 'Зубчатка противоречит креплению кулачков');
@@ -56,7 +55,7 @@ function checkModel(values: ModelValues, others: ChuckModelRow[], before?: Chuck
 
 /** A model that leaves a family named after it needs another name for its own. */
 function ownFamily(values: ModelValues, others: ChuckModelRow[]): string {
-  let family = titleOf(values);
+  let family = modelTitle(values);
   while (others.some(({ slotFamily }) => slotFamily === family)) family += '′';
   return family;
 }
@@ -109,7 +108,7 @@ async function saveModel(
         .values({ ...after, evidence: 'shop' })
         .returning(),
     );
-    await recordChange(tx, by, `chuck-model:${row.id}`, `${titleOf(row)}. Новая модель`);
+    await recordChange(tx, by, `chuck-model:${row.id}`, `${modelTitle(row)}. Новая модель`);
     return row;
   }
 
@@ -119,7 +118,7 @@ async function saveModel(
   const row = { ...before, ...after, ...(isRemeasured && { evidence: 'shop' as const, source: null }) };
   await tx.update(chuckModels).set(row).where(eq(chuckModels.id, row.id));
   const differences = describeDifferences(MODEL_FIELDS, changed, before, after);
-  await recordChange(tx, by, `chuck-model:${row.id}`, `${titleOf(row)}. ${differences}`);
+  await recordChange(tx, by, `chuck-model:${row.id}`, `${modelTitle(row)}. ${differences}`);
   const edits = [...(await unlistings(tx, row)), ...(await nutMoves(tx, before.slotFamily, row.slotFamily))];
   await writeEdits(tx, edits, by, register);
   return row;

@@ -1,5 +1,6 @@
 import { ApiError } from '@/api/contract/errors';
 import type { SavedChuck } from '@/api/contract/tooling';
+import { modelTitle } from '@/utils/chuck-title';
 import type { ChuckRef } from '@/utils/fit/chuck';
 import { formatMm } from '@/utils/format';
 import type { Register } from '../fitment';
@@ -14,7 +15,7 @@ export function namesOf(row: SavedChuckRow, register: Register): Names & { title
     brand,
     model,
     diameterMm: diameterMm ?? row.chuck.diameterMm ?? null,
-    title: `${brand} ${model}`.trim() || register.unknown.title,
+    title: modelTitle({ brand, model }) || register.unknown.title,
   };
 }
 
@@ -34,7 +35,7 @@ function modelNamed(
 export function identify(typed: Names, before: ChuckRef, register: Register): ChuckRef {
   const listed = modelNamed(typed, register);
   if (listed && ![null, listed.diameterMm, listed.bodyDiameterMm].includes(typed.diameterMm)) {
-    const message = `У ${listed.brand} ${listed.model} диаметр ${formatMm(listed.diameterMm)}. Проверьте модель и диаметр`;
+    const message = `У ${modelTitle(listed)} диаметр ${formatMm(listed.diameterMm)}. Проверьте модель и диаметр`;
     throw new ApiError('invalid_input', message, { fields: { diameterMm: message } });
   }
   const measured = before.chuckModelId && before.chuckModelId !== listed?.id ? {} : before;

@@ -4,6 +4,7 @@ import { useCatalogCommand, useOfficeModels } from '@/api/client/office-catalog'
 import { MODEL_FIELDS } from '@/api/contract/catalog-fields';
 import { modelValues, officeCatalogRoutes, type ModelValues } from '@/api/contract/office-catalog';
 import { Card, Row, Screen, Section, toast } from '@/components/ui';
+import { modelTitle } from '@/utils/chuck-title';
 import { ChangeLog } from '../changes/ChangeLog';
 import { Columns } from '../Columns';
 import { Loaded } from '../Loaded';
@@ -63,7 +64,7 @@ function Editor({ id, initial }: { id?: string; initial: Partial<ModelValues> })
   return (
     <Screen
       wide
-      title={id ? `${initial.brand} ${initial.model}` : 'Новая модель патрона'}
+      title={id ? modelTitle({ brand: '', model: '', ...initial }) : 'Новая модель патрона'}
       footer={<SaveBar form={form} save={id ? change : add} onPress={submit} />}
     >
       <Columns>

@@ -13,6 +13,7 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
+import { modelTitle } from '@/utils/chuck-title';
 import { blanksOf } from '@/utils/fit/chuck';
 import { formatFact } from '@/utils/fit/mounting';
 import { formatDiameter } from '@/utils/format';
@@ -41,7 +42,7 @@ function ModelRow({ model }: { model: OfficeModel }): ReactNode {
       <Row wrap padding="md" gap="md">
         <Cell
           share={1.5}
-          main={<Text variant="strong">{`${model.brand} ${model.model}`}</Text>}
+          main={<Text variant="strong">{modelTitle(model)}</Text>}
           note={formatDiameter(model.diameterMm)}
         />
         <Cell

@@ -1,4 +1,5 @@
 import { chuckRef } from '@/api/contract/chucks';
+import { brandTitle, modelTitle } from '@/utils/chuck-title';
 import { blanksOf, type ChuckRef } from '@/utils/fit/chuck';
 import {
   FIT_KEYS,
@@ -24,8 +25,6 @@ const MEASURING: Record<FitKey, { text: string; choices?: string[] }> = {
   jawCount: { text: 'Сколько кулачков у патрона?', choices: ['2', '3', '4'] },
   diameterMm: { text: 'Какой диаметр патрона, в миллиметрах?' },
 };
-
-export const titleOf = ({ brand, model }: ChuckModelRow): string => `${brand} ${model}`;
 
 const describesMounting = ({ serration, slotMm, spacingMm }: Measured): boolean =>
   Boolean(serration ?? slotMm ?? spacingMm);
@@ -64,7 +63,7 @@ function askForModel(known: Memory, request: Request, before: Memory, { models }
   const memory: Memory = { ...known, asked: 'model' };
   const guessed = models.filter(({ id }) => request.guessIds.includes(id));
   if (guessed.length > 0 && guessed.length <= MAX_CHOICES)
-    return { text: 'Уточните модель патрона: это одна из этих?', choices: guessed.map(titleOf), memory };
+    return { text: 'Уточните модель патрона: это одна из этих?', choices: guessed.map(modelTitle), memory };
   if (guessed.length === 0 && request.codes.some((code) => /\d/.test(code))) {
     const text = `Не нашёл «${request.codes.join(' ').toUpperCase()}» ни среди патронов, ни среди артикулов. Передаю вопрос менеджеру.`;
     return { text, needsManager: true, memory };
@@ -77,8 +76,8 @@ function askForModel(known: Memory, request: Request, before: Memory, { models }
   );
   const why = measured?.diameterMm ? 'У патронов одного диаметра крепление бывает разным. ' : '';
   return {
-    text: `${why}Какая модель патрона${brand ? ` ${brand}` : ''}? Напишите её или пришлите фото маркировки.`,
-    choices: [...likely.slice(0, MAX_CHOICES).map(titleOf), NO_MODEL],
+    text: `${why}Какая модель патрона${brand ? ` ${brandTitle(brand)}` : ''}? Напишите её или пришлите фото маркировки.`,
+    choices: [...likely.slice(0, MAX_CHOICES).map(modelTitle), NO_MODEL],
     memory,
   };
 }
@@ -96,7 +95,7 @@ function askAboutMismatch(
   if (!key && !isOtherBrand) return undefined;
   const mismatch = key
     ? `У ${chuck.title} по справочнику «${FIT_TITLES[key].toLowerCase()}» — ${formatFact(chuck, key)}, а вы указали ${formatFact(measured as FitFacts, key)}.`
-    : `В справочнике ${model.model} — это патрон ${model.brand}.`;
+    : `В справочнике ${model.model} — это патрон ${brandTitle(model.brand)}.`;
   return {
     text: `${mismatch} Какая модель у вас? Проверьте маркировку или пришлите её фото.`,
     choices: [chuck.title, NO_MODEL],
@@ -117,7 +116,7 @@ export function settleChuck(request: Request, before: Memory, register: Register
     const text = 'Подбираю для одного патрона за раз. С какой модели начнём?';
     return {
       text,
-      choices: named.slice(0, MAX_CHOICES).map(titleOf),
+      choices: named.slice(0, MAX_CHOICES).map(modelTitle),
       memory: { wish: before.wish, asked: 'model' },
     };
   }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { JAW_TYPES, subtype } from '@/api/contract/products';
+import { modelTitle } from '@/utils/chuck-title';
 import type { Register, Shelf } from '../../fitment';
 import type { LanguageModelConfig } from '../environment';
-import { titleOf } from './chuck';
 import { ANYTHING, findFitting } from './goods';
 import { PART_TYPES, type Memory, type Request } from './request';
 
@@ -69,7 +69,7 @@ function lookUp(name: string, input: unknown, shelf: Shelf): unknown[] {
   const { names, chucks } = shelf.register;
   if (name === 'find_chucks') {
     const found = names.search(TOOLS.find_chucks.parse(input).query);
-    return found.map((model) => ({ id: model.id, name: titleOf(model), diameterMm: model.diameterMm }));
+    return found.map((model) => ({ id: model.id, name: modelTitle(model), diameterMm: model.diameterMm }));
   }
   const { chuckId } = TOOLS.find_products.parse(input);
   const chuck = chucks.find(({ modelId }) => modelId === chuckId);

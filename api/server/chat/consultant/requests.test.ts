@@ -9,6 +9,7 @@ import {
   type Label,
 } from '@/tests/support/chat-requests';
 import { shopForThisFile } from '@/tests/support/shop-for-file';
+import { modelTitle } from '@/utils/chuck-title';
 
 const shop = await shopForThisFile();
 const { models } = await shop.fitment.register();
@@ -20,7 +21,7 @@ const isOfKind = (product: Product, kind: string) =>
 /** What the catalog itself lists for the labelled chuck. With no chuck in the label, nothing may be shown. */
 async function fitting({ chuck }: Label): Promise<Product[]> {
   if (!chuck) return [];
-  const chuckModelId = models.find(({ brand, model }) => `${brand} ${model}` === chuck)!.id;
+  const chuckModelId = models.find((model) => modelTitle(model) === chuck)!.id;
   return (await shop.guest.call(productRoutes.listProducts, { query: { chuckModelId, limit: 200 } })).items;
 }
 

@@ -1,6 +1,7 @@
 import { SURE_CONFIDENCE, type PlateCandidate, type PlateReading } from '@/api/contract/plates';
 import { keyOf } from '@/utils/chuck-names-spelling';
-import { GOST_BRAND, type Lexicon, type ListedChuck } from './lexicon';
+import { GOST_BRAND } from '@/utils/chuck-title';
+import type { Lexicon, ListedChuck } from './lexicon';
 import { likeness } from './likeness';
 import type { Judgement } from './scoring';
 import { tally, type Phrase, type Sighting } from './sightings';

@@ -1,5 +1,6 @@
 import { indexChuckNames, type ChuckNames, type NamedChuck } from '@/utils/chuck-names';
 import { keyOf, toLatin, type Word } from '@/utils/chuck-names-spelling';
+import { GOST_BRAND } from '@/utils/chuck-title';
 import { holdsWord } from './likeness';
 import { lookAlikeMender } from './look-alikes';
 
@@ -23,7 +24,6 @@ export interface Lexicon {
   isPiece(key: string): boolean;
 }
 
-export const GOST_BRAND = 'GOST';
 export const NAME_LABELS = ['MODEL', 'TYPE'];
 const OTHER_LABELS = ['SIZE', 'TYP', 'MOD', 'CE'];
 const CE_MARK = /^C ?E(?=[A-Z])/;
