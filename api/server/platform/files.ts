@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { AwsClient } from 'aws4fetch';
 import type { FastifyBaseLogger } from 'fastify';
 import type { z } from 'zod';
@@ -34,6 +35,8 @@ export function folderStore(folder: string): FileStore {
 }
 
 const S3_TIMEOUT_MS = 7000;
+const S3_ATTEMPTS = 3;
+const S3_PAUSE_MS = 50;
 
 export function s3Store(
   config: NonNullable<z.output<typeof s3Environment>>,
@@ -44,22 +47,27 @@ export function s3Store(
     region: config.S3_REGION,
     accessKeyId: config.S3_ACCESS_KEY_ID,
     secretAccessKey: config.S3_SECRET_ACCESS_KEY,
-    retries: 2,
   });
 
   async function request(method: string, key: string, body?: Uint8Array): Promise<Buffer | null> {
+    const signal = AbortSignal.timeout(S3_TIMEOUT_MS);
     try {
-      const signal = AbortSignal.timeout(S3_TIMEOUT_MS);
-      const response = await client.fetch(`${config.S3_BUCKET_URL}/${key}`, {
-        method,
-        body: body as BodyInit,
-        signal,
-      });
-      const reply = Buffer.from(await response.arrayBuffer());
-      if (response.ok) return reply;
-      // A missing bucket is a 404 too, and must not pass for a missing file.
-      if (response.status === 404 && reply.includes('NoSuchKey')) return null;
-      throw new Error(`The file store answered ${response.status}`);
+      for (let attempt = 1; ; attempt++) {
+        const signed = await client.sign(`${config.S3_BUCKET_URL}/${key}`, {
+          method,
+          body: body as BodyInit,
+        });
+        // `client.fetch` puts the signal in a Request, and Node forgets it once that is garbage-collected.
+        const response = await fetch(signed, { signal });
+        const reply = Buffer.from(await response.arrayBuffer());
+        if (response.ok) return reply;
+        // A missing bucket is a 404 too, and must not pass for a missing file.
+        if (response.status === 404 && reply.includes('NoSuchKey')) return null;
+        const mayPass = response.status >= 500 || response.status === 429;
+        if (!mayPass || attempt === S3_ATTEMPTS)
+          throw new Error(`The file store answered ${response.status}`);
+        await sleep(S3_PAUSE_MS * attempt);
+      }
     } catch (err) {
       log.error({ err }, 'file store failed');
       throw new ApiError('unavailable', 'Хранилище файлов временно недоступно. Повторите через минуту');

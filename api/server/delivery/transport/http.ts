@@ -9,9 +9,15 @@ export interface Reply {
 
 export async function send(url: string, init: RequestInit, timeoutMs: number): Promise<Reply> {
   try {
-    // A redirect would carry our credentials to wherever it points.
-    const response = await fetch(url, { ...init, redirect: 'error', signal: AbortSignal.timeout(timeoutMs) });
+    // A redirect would carry our credentials away. With `redirect: 'error'`, Node can lose the body's timeout.
+    const response = await fetch(url, {
+      ...init,
+      redirect: 'manual',
+      signal: AbortSignal.timeout(timeoutMs),
+    });
     const body = Buffer.from(await response.arrayBuffer());
+    if (response.status >= 300 && response.status < 400)
+      throw new Error('The carrier redirected the request');
     return { status: response.status, headers: response.headers, body };
   } catch (error) {
     // The original is dropped, since fetch quotes a malformed header's value.
