@@ -5,9 +5,12 @@ import { createServer } from 'node:net';
 const FIRST_PORT = 10_000;
 const PORTS = 20_000;
 
+// A port is free until its server starts, so processes that start together each count from a place of their own.
+let next = process.pid * 32;
+
 export async function freePort(): Promise<number> {
   for (;;) {
-    const port = FIRST_PORT + Math.floor(Math.random() * PORTS);
+    const port = FIRST_PORT + (next++ % PORTS);
     const probe = createServer().listen(port, '127.0.0.1');
     try {
       await once(probe, 'listening');

@@ -3,7 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { afterAll, vi } from 'vitest';
+import { afterAll, afterEach, vi } from 'vitest';
 
 /** Runs a program to its end. A failure rejects with `code`, `stdout` and `stderr`. */
 export const run = (file: string, args: string[], options = {}) =>
@@ -24,6 +24,14 @@ afterAll(async () => {
   if (failures.length > 0) throw new AggregateError(failures, 'Something was not cleaned up');
 });
 
+const runningOutputs = new Set<() => string>();
+
+// A refusal's cause is in the log of the program that refused.
+afterEach(({ task }) => {
+  if (task.result?.state === 'fail')
+    for (const output of runningOutputs) console.error(output().slice(-3000));
+});
+
 export function temporaryFolder(): string {
   const folder = mkdtempSync(path.join(tmpdir(), 'jaw-shop-operations-'));
   atTheEnd(() => rmSync(folder, { recursive: true, force: true }));
@@ -38,9 +46,12 @@ export function startProgram(file: string, args: string[], options: SpawnOptions
   for (const stream of [child.stdout!, child.stderr!])
     stream.setEncoding('utf8').on('data', (text) => (output += text));
   child.on('error', (error) => (output += error.message));
-  const ended = new Promise<number | null>((resolve) => child.on('close', resolve)).finally(
-    () => (hasEnded = true),
-  );
+  const readOutput = () => output;
+  runningOutputs.add(readOutput);
+  const ended = new Promise<number | null>((resolve) => child.on('close', resolve)).finally(() => {
+    hasEnded = true;
+    runningOutputs.delete(readOutput);
+  });
 
   /** Gives the exit code. A `detached` program is signalled with its children, as by a terminal. */
   function stop(signal: NodeJS.Signals) {
@@ -52,7 +63,7 @@ export function startProgram(file: string, args: string[], options: SpawnOptions
 
   return {
     stop,
-    output: () => output,
+    output: readOutput,
     /** Waits for `check` to pass, and fails with the program's output if it ends first. */
     async until<Result>(check: () => Result | Promise<Result>): Promise<Result> {
       const result = await eventually(() => (hasEnded ? undefined : check()));

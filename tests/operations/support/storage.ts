@@ -43,8 +43,9 @@ export async function startStorage() {
     const bucketUrl = `${url}/shop-${randomUUID()}`;
     await weed.until(async () => {
       await client.fetch(bucketUrl, { method: 'PUT' });
-      // The first write waits for a volume.
-      expect((await client.fetch(`${bucketUrl}/probe`, { method: 'PUT', body: 'probe' })).status).toBe(200);
+      // The first write waits for a volume, and the second until the server is some 15 seconds old.
+      for (const body of ['first', 'second'])
+        expect((await client.fetch(`${bucketUrl}/probe`, { method: 'PUT', body })).status).toBe(200);
     });
     await client.fetch(`${bucketUrl}/probe`, { method: 'DELETE' });
     return {
