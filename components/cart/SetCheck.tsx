@@ -13,7 +13,11 @@ function fixLabel({ kind, fix }: Finding): string {
 export function SetCheck({ lines }: { lines: CartLineView[] }): ReactNode {
   const body = { lines: lines.map(({ productId, qty, chuck }) => ({ productId, qty, chuck })) };
   // The last findings stay while new ones load, or the lines below would jump under the thumb.
-  const check = useRouteQuery(cartRoutes.checkSet, { body }, { enabled: lines.length > 0, keepPrevious: true });
+  const check = useRouteQuery(
+    cartRoutes.checkSet,
+    { body },
+    { enabled: lines.length > 0, keepPrevious: true },
+  );
   const findings = (lines.length > 0 && check.data?.items) || [];
   const [dismissed, setDismissed] = useState<string[]>([]);
   return findings
@@ -26,7 +30,12 @@ export function SetCheck({ lines }: { lines: CartLineView[] }): ReactNode {
       >
         <Row gap="lg" wrap>
           {finding.fix.length > 0 && (
-            <Button variant="secondary" label={fixLabel(finding)} disabled={check.isPlaceholderData} onPress={() => addToCart(finding.fix)} />
+            <Button
+              variant="secondary"
+              label={fixLabel(finding)}
+              disabled={check.isPlaceholderData}
+              onPress={() => addToCart(finding.fix)}
+            />
           )}
           <Button
             variant="link"

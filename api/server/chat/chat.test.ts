@@ -100,16 +100,14 @@ describe('a message', () => {
     const { buyer, chat } = await newBuyer();
     const createdAt = shop.clock.now();
     await shop.db.insert(chatThreads).values({ id: buyer.id, lastSeq: 1, updatedAt: createdAt });
-    await shop.db
-      .insert(chatMessages)
-      .values({
-        threadId: buyer.id,
-        seq: 1,
-        sender: 'user',
-        text: 'сухари для hs-08',
-        awaitsConsultant: true,
-        createdAt,
-      });
+    await shop.db.insert(chatMessages).values({
+      threadId: buyer.id,
+      seq: 1,
+      sender: 'user',
+      text: 'сухари для hs-08',
+      awaitsConsultant: true,
+      createdAt,
+    });
     await shop.platform.jobs.send(shop.db, { name: 'answer-chat' }, { threadId: buyer.id });
     await shop.runJobs();
     expect((await chat.next(({ message }) => message?.seq === 2)).message.products).toHaveLength(1);
