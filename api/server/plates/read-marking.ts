@@ -3,6 +3,7 @@ import { keyOf } from '@/utils/chuck-names-spelling';
 import { answer, nameAsRead, NEAR } from './naming/answer';
 import type { Lexicon } from './naming/lexicon';
 import { judge, type Judgement } from './naming/scoring';
+import type { Sighting } from './naming/sightings';
 import { closeLook, covers, wholeLook, type Look } from './ocr/detection';
 import { middleFrame, subjectFrame, wholeFrame } from './ocr/framing';
 import { textOf, type Ocr } from './ocr/lines';
@@ -75,13 +76,12 @@ const isSettled = ({ scores, isOtherThing }: Judgement, enough: number): boolean
 /** Names the chuck in a photo, looking harder only for as long as it is unsure. */
 export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): Promise<PlateReading> {
   const transcript = startTranscript(ocr, lexicon);
-  const { sightings } = transcript;
   const closeLooks: Look[] = [];
   const wholeLooks: Look[] = [];
 
   /** Every cut agrees on a name that is neither listed nor part of one. */
-  function isUnlisted({ scores }: Judgement): boolean {
-    const name = scores.every(({ confidence }) => confidence < 0.001) && nameAsRead(sightings(), lexicon);
+  function isUnlisted({ scores }: Judgement, sightings: Sighting[]): boolean {
+    const name = scores.every(({ confidence }) => confidence < 0.001) && nameAsRead(sightings, lexicon);
     return !!name && name.weight > 7 && name.like >= 0.7 && !lexicon.isPiece(keyOf(name.text));
   }
 
@@ -92,12 +92,12 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
   }
 
   function isDone(): boolean {
-    const judgement = judge(sightings(), lexicon);
+    if (transcript.isSpent()) return true;
+    const sightings = transcript.sightings();
+    const judgement = judge(sightings, lexicon);
     // A name with no brand beside it waits for the other lines, which may show that it is not a chuck's.
     const hasContext = judgement.brands.length > 0 || judgement.isOtherThing || hasSeenTheRest();
-    return (
-      transcript.isSpent() || (hasContext && (isSettled(judgement, ENOUGH.forLooks) || isUnlisted(judgement)))
-    );
+    return hasContext && (isSettled(judgement, ENOUGH.forLooks) || isUnlisted(judgement, sightings));
   }
 
   /** Reads the lines that a look shows, and gives them, the most promising first. */
@@ -111,7 +111,7 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
     const least = lines[0]?.promise === NAMED ? NAMED : NEAR;
     let promising = lines.filter(({ promise }) => promise >= least).slice(0, MAX_REREAD_LINES);
     for (const cut of OTHER_CUTS) {
-      if (promising.length === 0 || isSettled(judge(sightings(), lexicon), ENOUGH.forCuts)) break;
+      if (promising.length === 0 || isSettled(judge(transcript.sightings(), lexicon), ENOUGH.forCuts)) break;
       for (const line of promising) await transcript.reread(line, cut);
       promising = promising.filter(({ promise }) => promise >= LIKELY);
     }
@@ -137,5 +137,6 @@ export async function readMarking(photo: Pyramid, ocr: Ocr, lexicon: Lexicon): P
     wholeLooks.push(look);
     if (isDone()) break;
   }
-  return answer({ sightings: sightings(), text: transcript.text() }, judge(sightings(), lexicon), lexicon);
+  const sightings = transcript.sightings();
+  return answer({ sightings, text: transcript.text() }, judge(sightings, lexicon), lexicon);
 }
