@@ -9,6 +9,7 @@ export function brandTitle(brand: string): string {
 }
 
 /** A model as people read it. Typed back, it names the same model. */
-export function modelTitle({ brand, model }: { brand: string; model: string }): string {
-  return brand === NO_BRAND ? model : `${brandTitle(brand)} ${model}`.trim();
+export function modelTitle({ brand, model }: { brand?: string | null; model: string | null }): string {
+  const maker = brand && brand !== NO_BRAND ? brandTitle(brand) : '';
+  return `${maker} ${model ?? ''}`.trim();
 }

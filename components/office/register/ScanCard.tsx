@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 import type { PlateScan } from '@/api/contract/plates';
 import { Facts, Row, size, Stack } from '@/components/ui';
+import { modelTitle } from '@/utils/chuck-title';
 import { formatMoment } from '@/utils/moscow-time';
 import { Photo } from '../Photo';
-
-const nameOf = ({ brand, model }: Pick<PlateScan, 'brand' | 'model'>): string =>
-  [brand, model].filter(Boolean).join(' ');
 
 export function ScanCard({ scan, children }: { scan: PlateScan; children?: ReactNode }): ReactNode {
   return (
@@ -15,9 +13,9 @@ export function ScanCard({ scan, children }: { scan: PlateScan; children?: React
         <Facts
           items={[
             { label: 'Снято', value: formatMoment(scan.createdAt) },
-            { label: 'Распознано', value: nameOf(scan) || 'ничего' },
+            { label: 'Распознано', value: modelTitle(scan) || 'ничего' },
             { label: 'Текст на снимке', value: scan.text.join(' · ') },
-            { label: 'По словам покупателя', value: scan.correction && nameOf(scan.correction) },
+            { label: 'По словам покупателя', value: scan.correction && modelTitle(scan.correction) },
           ]}
         />
         {children}
