@@ -70,7 +70,7 @@ function Balance(): ReactNode {
       <ListRow
         icon="points"
         title={`${formatPoints(points.balance)} · ${title}`}
-        subtitle={`Возвращаем ${percent}% баллами. Ими можно оплатить до ${MAX_POINTS_PERCENT}% заказа`}
+        subtitle={`Возвращаем ${percent}% баллами. Ими можно оплатить до ${MAX_POINTS_PERCENT}% стоимости товаров`}
         onPress={() => router.push('/points')}
       />
     </List>
