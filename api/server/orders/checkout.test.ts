@@ -119,7 +119,7 @@ test('an unconfirmed fit holds the invoice until the buyer or a manager has comp
   expect(settled.documents).toHaveLength(1);
 });
 
-test('points are spent once, returned once and earned once', async () => {
+test('known bug 5: points are spent once, returned once and earned once', async () => {
   const jaw = await addProduct(shop);
   const buyer = await buyerWith(jaw);
   await givePoints(shop, buyer, 3000);
