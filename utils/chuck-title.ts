@@ -9,7 +9,7 @@ export function brandTitle(brand: string): string {
 }
 
 /** A model as people read it. Typed back, it names the same model. */
-export function modelTitle({ brand, model }: { brand?: string | null; model: string | null }): string {
+export function modelTitle({ brand, model }: { brand?: string | null; model?: string | null }): string {
   const maker = brand && brand !== NO_BRAND ? brandTitle(brand) : '';
   return `${maker} ${model ?? ''}`.trim();
 }

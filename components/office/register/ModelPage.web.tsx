@@ -64,7 +64,7 @@ function Editor({ id, initial }: { id?: string; initial: Partial<ModelValues> })
   return (
     <Screen
       wide
-      title={id ? modelTitle({ brand: '', model: '', ...initial }) : 'Новая модель патрона'}
+      title={id ? modelTitle(initial) : 'Новая модель патрона'}
       footer={<SaveBar form={form} save={id ? change : add} onPress={submit} />}
     >
       <Columns>
