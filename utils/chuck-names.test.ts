@@ -56,6 +56,12 @@ test('a name that two brands share gives both', () => {
   expect(ids(names.find('SC-7'))).toEqual(['AutoStrong SC-7', 'Chandox SC-7']);
 });
 
+test('a brand that sounds like another does not hide it', () => {
+  const both = indexChuckNames([...entries, { id: 'Basin Z-5', brand: 'Basin', model: 'Z-5', aliases: [] }]);
+  expect(both.brandsIn('бизон')).toEqual(['Bison', 'Basin']);
+  expect(ids(both.search('Bison'))).toContain('Bison 2405-200');
+});
+
 test('search completes a name or a brand, the exact model first', () => {
   expect(ids(names.search('b-21'))).toEqual(['Kitagawa B-21', 'Kitagawa B-210', 'Kitagawa B-212']);
   expect(ids(names.search('тонфу'))).toEqual(['Tonfou TF3B-8', 'Tonfou TF2B-08']);

@@ -70,10 +70,12 @@ export function indexChuckNames<Entry extends NamedChuck>(entries: readonly Entr
   const byKey = new Map<string, Spelling<Entry>[]>();
   for (const spelling of spellings) byKey.set(spelling.key, [...(byKey.get(spelling.key) ?? []), spelling]);
 
-  const brandBySound = new Map<string, string>();
+  const brandsBySound = new Map<string, string[]>();
   for (const { brand, aliases } of entries) {
     const names = [brand, ...brand.split('-'), ...aliases.filter((alias) => !hasDigit(alias))];
-    for (const name of names) brandBySound.set(soundOf(name), brand);
+    for (const sound of names.map(soundOf)) {
+      brandsBySound.set(sound, unique([...(brandsBySound.get(sound) ?? []), brand]));
+    }
   }
 
   function spelledBy(span: Word[]): Spelling<Entry>[] {
@@ -113,7 +115,7 @@ export function indexChuckNames<Entry extends NamedChuck>(entries: readonly Entr
   function brandsIn(text: string): string[] {
     const words = text.match(/[A-Za-zÀ-ÿА-яЁё]{3,}/g) ?? [];
     const phrases = words.flatMap((word, at) => [word, word + (words[at + 1] ?? '')]);
-    return unique(phrases.flatMap((phrase) => brandBySound.get(soundOf(phrase)) ?? []));
+    return unique(phrases.flatMap((phrase) => brandsBySound.get(soundOf(phrase)) ?? []));
   }
 
   function find(text: string): Entry[] {
