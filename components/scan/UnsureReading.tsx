@@ -10,6 +10,7 @@ import {
 } from '@/api/contract/plates';
 import { addChuck } from '@/components/tooling/chuck-draft';
 import { Button, ErrorNotice, Notice, Section, Stack, TextField } from '@/components/ui';
+import { keyOf, toLatin } from '@/utils/chuck-names-spelling';
 import { parseDecimal } from '@/utils/format';
 import { ModelList, OtherWays } from './ModelList';
 
@@ -44,8 +45,7 @@ export function UnsureReading({ scan, onChosen }: Props): ReactNode {
         (one) => diameterMm === null || [one.diameterMm, one.bodyDiameterMm].includes(diameterMm),
       );
       const [only, other] = fitting;
-      const bare = (name: string): string => name.toUpperCase().replace(/[\s-]/g, '');
-      if (only && !other && bare(only.model) === bare(model)) choose(only);
+      if (only && !other && keyOf(toLatin(only.model)) === keyOf(toLatin(model))) choose(only);
       else keep({ brand, model, diameterMm });
       return fitting;
     },

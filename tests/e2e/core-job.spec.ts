@@ -108,7 +108,7 @@ test('acceptance 3: an unsure reading is editable, and lists nothing until it is
   await expect(shown(page, /Уверенность [0-5]?\d%/)).toBeVisible();
   await expect(addButtons(page)).toHaveCount(0);
   await field(page, 'Производитель').fill('Kitagawa');
-  await field(page, 'Модель').fill('B-208');
+  await field(page, 'Модель').fill('в208');
   await field(page, 'Диаметр, мм').fill('210');
   await button(page, 'Подтвердить').click();
   await expect(addButtons(page).first()).toBeVisible();
