@@ -1,7 +1,7 @@
 /** The register's brand for chucks that many plants made to one Soviet standard. */
 export const GOST_BRAND = 'GOST';
 /** Its brand for patterns such as K11, which many makers sell under one name. */
-const NO_BRAND = 'Generic';
+export const NO_BRAND = 'Generic';
 
 export function brandTitle(brand: string): string {
   if (brand === NO_BRAND) return 'без марки';

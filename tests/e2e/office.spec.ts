@@ -168,6 +168,19 @@ test('a manager compares a fit, changes the order, and cancels it at the buyer�
   });
 });
 
+test('the model’s page spells a brand as people read it, before and after a save', async ({
+  managerPage: office,
+}) => {
+  await office.goto('/office/register/new?brand=GOST&model=7100-0905');
+  const brand = office.getByRole('textbox', { name: 'Марка' });
+  await expect(brand).toHaveValue('ГОСТ');
+  await type(office, 'Марка', 'гост');
+  await type(office, 'Типоразмер, мм', '250');
+  await press(office, 'Сохранить');
+  await see(office, 'ГОСТ 7100-0905. Новая модель');
+  await expect(brand).toHaveValue('ГОСТ');
+});
+
 test('a manager adds a chuck and a jaw for it, and a buyer finds them', async ({
   page,
   managerPage: office,

@@ -137,6 +137,17 @@ describe('the register', () => {
     });
   });
 
+  it.each([
+    ['ГОСТ', 'GOST', '7100-0901'],
+    ['KITAGAWA', 'Kitagawa', 'B-902'],
+    ['Auto Strong', 'AutoStrong', 'N-903'],
+    ['Без марки', 'Generic', 'K11-904'],
+  ])('files a model of «%s» under the listed brand %s', async (typed, brand, model) => {
+    const manager = await shop.signInManager();
+    const added = await manager.call(office.addModel, { body: { ...MODEL, brand: typed, model } });
+    expect(added.brand).toBe(brand);
+  });
+
   it('gives a model the nuts of the T-slot family that it joins, and takes its own along', async () => {
     const manager = await shop.signInManager();
     const body = { ...MODEL, model: 'УП-202' };

@@ -3,7 +3,7 @@ import { MODEL_FIELDS } from '@/api/contract/catalog-fields';
 import { ApiError } from '@/api/contract/errors';
 import { officeCatalogRoutes as routes, type ModelValues } from '@/api/contract/office-catalog';
 import { keyOf, toLatin } from '@/utils/chuck-names-spelling';
-import { modelTitle } from '@/utils/chuck-title';
+import { brandTitle, GOST_BRAND, modelTitle, NO_BRAND } from '@/utils/chuck-title';
 import { blanksOf, resolveChuck } from '@/utils/fit/chuck';
 import { FIT_KEYS } from '@/utils/fit/mounting';
 import { products } from '../catalog/tables';
@@ -26,6 +26,15 @@ function refuse(field: keyof ModelValues, message: string): never {
 function nameKeysOf({ brand, model, aliases }: ModelValues): string[] {
   const names = [model, ...aliases.filter((alias) => /\d/.test(alias))];
   return names.map((name) => keyOf(toLatin(`${brand} ${name}`)));
+}
+
+/** The register's spelling of a typed brand, so that «ГОСТ» or KITAGAWA starts no second brand. */
+function listedBrand(typed: string, others: ChuckModelRow[]): string {
+  const keysOf = (name: string): string[] => [toLatin(name), toLatin(name, 'sound')].map(keyOf);
+  const typedKeys = keysOf(typed).filter(Boolean);
+  const listed = [GOST_BRAND, NO_BRAND, ...others.map(({ brand }) => brand)];
+  const isTyped = (name: string): boolean => keysOf(name).some((key) => typedKeys.includes(key));
+  return listed.find((brand) => [brand, brandTitle(brand)].some(isTyped)) ?? typed;
 }
 
 function checkModel(values: ModelValues, others: ChuckModelRow[], before?: ChuckModelRow): void {
@@ -88,7 +97,7 @@ async function nutMoves(tx: Db, from: string, to: string): Promise<Edit[]> {
 
 async function saveModel(
   tx: Db,
-  { id, values, by, register }: { id?: string; values: ModelValues; by: Manager; register: Register },
+  { id, typed, by, register }: { id?: string; typed: ModelValues; by: Manager; register: Register },
 ): Promise<ChuckModelRow> {
   await lockCatalog(tx);
   const all = await tx.select().from(chuckModels);
@@ -99,6 +108,7 @@ async function saveModel(
         'Такой модели патрона нет',
       )
     : undefined;
+  const values = { ...typed, brand: listedBrand(typed.brand, others) };
   checkModel(values, others, before);
   const after = { ...values, slotFamily: values.slotFamily ?? ownFamily(values, others) };
   if (!before) {
@@ -125,9 +135,9 @@ async function saveModel(
 }
 
 export function serveModelEditing({ http }: Platform, fitment: Fitment): void {
-  async function save(values: ModelValues, by: Manager, id?: string): Promise<ChuckModelRow> {
+  async function save(typed: ModelValues, by: Manager, id?: string): Promise<ChuckModelRow> {
     const register = await fitment.register();
-    return fitment.changeRegister((tx) => saveModel(tx, { id, values, by, register }));
+    return fitment.changeRegister((tx) => saveModel(tx, { id, typed, by, register }));
   }
   http.handle(routes.listModels, async () => ({ items: (await fitment.register()).models }));
   http.handle(routes.addModel, ({ body, user }) => save(body, user));

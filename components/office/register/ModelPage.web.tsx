@@ -4,7 +4,7 @@ import { useCatalogCommand, useOfficeModels } from '@/api/client/office-catalog'
 import { MODEL_FIELDS } from '@/api/contract/catalog-fields';
 import { modelValues, officeCatalogRoutes, type ModelValues } from '@/api/contract/office-catalog';
 import { Card, Row, Screen, Section, toast } from '@/components/ui';
-import { modelTitle } from '@/utils/chuck-title';
+import { brandTitle, modelTitle } from '@/utils/chuck-title';
 import { ChangeLog } from '../changes/ChangeLog';
 import { Columns } from '../Columns';
 import { Loaded } from '../Loaded';
@@ -37,10 +37,14 @@ const HINTS: Partial<Record<Key, string>> = {
     'Патронам одного семейства подходят одни и те же сухари. Объединяйте, только сверив сечение Т-паза.',
 };
 
+function asShown<Values extends Partial<ModelValues>>(values: Values): Values {
+  return { ...values, brand: values.brand && brandTitle(values.brand) };
+}
+
 function Editor({ id, initial }: { id?: string; initial: Partial<ModelValues> }): ReactNode {
   const add = useCatalogCommand(officeCatalogRoutes.addModel);
   const change = useCatalogCommand(officeCatalogRoutes.changeModel);
-  const form = useTypedForm<ModelValues>(MODEL_FIELDS, modelValues, initial);
+  const form = useTypedForm<ModelValues>(MODEL_FIELDS, modelValues, asShown(initial));
   const propsOf = (name: Key) => ({
     name,
     control: form.control,
@@ -51,7 +55,7 @@ function Editor({ id, initial }: { id?: string; initial: Partial<ModelValues> })
     const saved = await (id ? change.mutateAsync({ params: { id }, body }) : add.mutateAsync({ body }));
     toast('Модель сохранена');
     router.setParams({ id: saved.id });
-    return saved;
+    return asShown(saved);
   });
   const fieldsOf = (names: Key[]): ReactNode => (
     <Row wrap gap="md" align="flex-start">
