@@ -32,6 +32,11 @@ export function keyOf(latin: string): string {
     .replace(/I/g, '1');
 }
 
+/** A typed name's two keys, since its Cyrillic letters may stand for Latin ones by look or by sound. */
+export function keysOf(text: string): [look: string, sound: string] {
+  return [keyOf(toLatin(text)), keyOf(toLatin(text, 'sound'))];
+}
+
 /** The places in a name's key where a space or a dash may stand. */
 export function breaksOf(latin: string): Set<number> {
   let length = 0;

@@ -2,6 +2,7 @@ import {
   bareKeysOf,
   breaksOf,
   keyOf,
+  keysOf,
   soundOf,
   toLatin,
   variantsOf,
@@ -149,7 +150,7 @@ export function indexChuckNames<Entry extends NamedChuck>(entries: readonly Entr
     const ofBrand = spellings.filter(({ entry }) =>
       brandsByWord.every((brands) => brands.includes(entry.brand)),
     );
-    const [look = '', sound = ''] = [toLatin(rest), toLatin(rest, 'sound')].map(keyOf);
+    const [look, sound] = keysOf(rest);
     const named = find(query);
     const begun = [
       ofBrand.filter(({ key }) => key.startsWith(look)),

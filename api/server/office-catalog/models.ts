@@ -2,7 +2,7 @@ import { arrayContains, eq } from 'drizzle-orm';
 import { MODEL_FIELDS } from '@/api/contract/catalog-fields';
 import { ApiError } from '@/api/contract/errors';
 import { officeCatalogRoutes as routes, type ModelValues } from '@/api/contract/office-catalog';
-import { keyOf, toLatin } from '@/utils/chuck-names-spelling';
+import { keyOf, keysOf, toLatin } from '@/utils/chuck-names-spelling';
 import { brandTitle, GOST_BRAND, modelTitle, NO_BRAND } from '@/utils/chuck-title';
 import { blanksOf, resolveChuck } from '@/utils/fit/chuck';
 import { FIT_KEYS } from '@/utils/fit/mounting';
@@ -30,9 +30,8 @@ function nameKeysOf({ brand, model, aliases }: ModelValues): string[] {
 
 /** The register's spelling of a typed brand, so that «ГОСТ» or KITAGAWA starts no second brand. */
 function listedBrand(typed: string, others: ChuckModelRow[]): string {
-  const keysOf = (name: string): string[] => [toLatin(name), toLatin(name, 'sound')].map(keyOf);
   const typedKeys = keysOf(typed).filter(Boolean);
-  const listed = [GOST_BRAND, NO_BRAND, ...others.map(({ brand }) => brand)];
+  const listed = [GOST_BRAND, NO_BRAND, ...new Set(others.map(({ brand }) => brand))];
   const isTyped = (name: string): boolean => keysOf(name).some((key) => typedKeys.includes(key));
   return listed.find((brand) => [brand, brandTitle(brand)].some(isTyped)) ?? typed;
 }
