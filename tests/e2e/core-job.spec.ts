@@ -98,21 +98,23 @@ test('acceptance 2: a 200 mm chuck is named within 10 s, with only what fits it'
   }
 });
 
-test('acceptance 3: an unsure reading is editable, and lists nothing until it is confirmed', async ({
-  page,
-  buyer: _,
-}) => {
-  await showToCamera('Kitagawa', 'B-209');
-  await page.goto('/scan/plate');
-  await button(page, 'Снять').click();
-  await expect(shown(page, /Уверенность [0-5]?\d%/)).toBeVisible();
-  await expect(addButtons(page)).toHaveCount(0);
-  await field(page, 'Производитель').fill('Kitagawa');
-  await field(page, 'Модель').fill('в208');
-  await field(page, 'Диаметр, мм').fill('210');
-  await button(page, 'Подтвердить').click();
-  await expect(addButtons(page).first()).toBeVisible();
-});
+for (const typed of ['B-208', 'в208']) {
+  test(`acceptance 3: an unsure reading is editable, and lists nothing until it is confirmed as ${typed}`, async ({
+    page,
+    buyer: _,
+  }) => {
+    await showToCamera('Kitagawa', 'B-209');
+    await page.goto('/scan/plate');
+    await button(page, 'Снять').click();
+    await expect(shown(page, /Уверенность [0-5]?\d%/)).toBeVisible();
+    await expect(addButtons(page)).toHaveCount(0);
+    await field(page, 'Производитель').fill('Kitagawa');
+    await field(page, 'Модель').fill(typed);
+    await field(page, 'Диаметр, мм').fill('210');
+    await button(page, 'Подтвердить').click();
+    await expect(addButtons(page).first()).toBeVisible();
+  });
+}
 
 test('acceptance 7: an INN fills the company’s details, and a wrong one shows an error', async ({
   page,
